@@ -1,0 +1,94 @@
+import isEmpty from 'lodash/isEmpty';
+import throttle from 'lodash/throttle';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {AppState} from 'react-native';
+import {useDispatch} from 'react-redux';
+import {
+  loadUnsavedForm,
+  removeUnsavedForm,
+  saveUnsavedForm,
+} from '../../services/cache/unsavedFormStorage';
+import {attemptStorageWrite} from '../../store/storageThunks';
+import {getChangedValues} from '../../utilities/recordChanges';
+
+const WRITE_INTERVAL_MS = 300;
+
+const writeUnsavedForm = (formKey, unsavedForm) =>
+  isEmpty(unsavedForm.changes)
+    ? removeUnsavedForm(formKey)
+    : saveUnsavedForm(formKey, unsavedForm);
+
+/**
+ * Mirrors the values of `form` that differ from its default values to device
+ * storage under `formKey`, and restores them on mount. `form.reset` therefore
+ * also removes the stored entry.
+ *
+ * @param {object} options
+ * @param {import('react-hook-form').UseFormReturn} options.form
+ * @param {string} options.formKey
+ * @param {object} [options.loadedRecord] Stored together with the values.
+ * @param {(loadedRecord: object) => void} [options.onRestoreRecord] Receives
+ *   the stored `loadedRecord` before the values are restored.
+ */
+const usePersistedFormValues = ({
+  form,
+  formKey,
+  loadedRecord,
+  onRestoreRecord,
+}) => {
+  const {subscribe} = form;
+  const dispatch = useDispatch();
+  const [isRestored, setIsRestored] = useState(false);
+
+  const restoreValues = useEffectEvent(unsavedForm => {
+    if (unsavedForm.loadedRecord) {
+      onRestoreRecord(unsavedForm.loadedRecord);
+    }
+    form.reset(
+      {...form.getValues(), ...unsavedForm.changes},
+      {keepDefaultValues: true},
+    );
+    setIsRestored(true);
+  });
+
+  const persistValues = useEffectEvent(({defaultValues, values}) => {
+    const changes = getChangedValues(defaultValues, values);
+    dispatch(
+      attemptStorageWrite(() =>
+        writeUnsavedForm(formKey, {changes, loadedRecord}),
+      ),
+    );
+  });
+
+  useEffect(() => {
+    loadUnsavedForm(formKey).then(
+      unsavedForm => unsavedForm && restoreValues(unsavedForm),
+    );
+  }, [formKey]);
+
+  useEffect(() => {
+    const schedulePersist = throttle(
+      formState => persistValues(formState),
+      WRITE_INTERVAL_MS,
+      {leading: false},
+    );
+    const unsubscribe = subscribe({
+      formState: {values: true},
+      callback: schedulePersist,
+    });
+    // Timers stop in the background, where the system may end the process.
+    const appStateSubscription = AppState.addEventListener(
+      'change',
+      schedulePersist.flush,
+    );
+    return () => {
+      unsubscribe();
+      appStateSubscription.remove();
+      schedulePersist.flush();
+    };
+  }, [subscribe]);
+
+  return {isRestored, clearRestoredFlag: () => setIsRestored(false)};
+};
+
+export default usePersistedFormValues;

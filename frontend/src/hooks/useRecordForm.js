@@ -1,0 +1,148 @@
+import {useNavigation} from '@react-navigation/native';
+import pick from 'lodash/pick';
+import {useEffect, useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {showToast} from '../services/toastService';
+import usePersistedFormValues from './editor/usePersistedFormValues';
+import useSaveRecord from './editor/useSaveRecord';
+import useErrorToast from './useErrorToast';
+import useRecord from './useRecord';
+
+// Unsaved values of a new record return only in a form with the same context.
+const CONTEXT_FIELDS = [
+  'type',
+  'scenarioId',
+  'plotId',
+  'roleId',
+  'sourceRoleId',
+  'targetRoleId',
+];
+
+const getFormKey = (entityType, recordId, defaultValues) => {
+  const context = CONTEXT_FIELDS.map(name => defaultValues[name]).filter(
+    Boolean,
+  );
+  return `${entityType}:${recordId ?? ['new', ...context].join(':')}`;
+};
+
+/**
+ * The form of every editor: react-hook-form's API plus saving, conflict
+ * handling and recovery of unsaved values. Pass the result to RecordEditor.
+ *
+ * @param {object} options
+ * @param {string} options.entityType
+ * @param {string} [options.recordId] Omitted for a new record.
+ * @param {object} options.defaultValues Every field of the form. The values of
+ *   an existing record replace them; keys that it lacks are form-only values.
+ * @param {(record: object, values: object) => Promise} [options.afterSave]
+ *   Follow-up writes. If it rejects, the editor stays open with its values.
+ * @param {(record: object) => void} [options.onSaved] Defaults to going back.
+ */
+const useRecordForm = ({
+  entityType,
+  recordId,
+  defaultValues,
+  afterSave,
+  onSaved,
+}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const showErrorToast = useErrorToast();
+  const storedRecord = useRecord(entityType, recordId);
+  const [loadedRecord, setLoadedRecord] = useState(storedRecord);
+  const [formKey] = useState(() =>
+    getFormKey(entityType, recordId, defaultValues),
+  );
+  const [completedSave, setCompletedSave] = useState(null);
+
+  const getFormValues = record => ({
+    ...defaultValues,
+    ...pick(record, Object.keys(defaultValues)),
+  });
+  const form = useForm({
+    defaultValues: getFormValues(loadedRecord),
+    mode: 'onChange',
+  });
+
+  const loadRecord = (record, values = getFormValues(record)) => {
+    setLoadedRecord(record);
+    form.reset(values);
+    clearRestoredFlag();
+  };
+  const {isRestored, clearRestoredFlag} = usePersistedFormValues({
+    form,
+    formKey,
+    loadedRecord,
+    onRestoreRecord: loadRecord,
+  });
+  const {prompt, saveRecord} = useSaveRecord({
+    entityType,
+    loadedRecord,
+    onReload: loadRecord,
+  });
+
+  // An effect, so that RecordEditor has stopped blocking navigation by then.
+  useEffect(() => {
+    completedSave?.onSaved(completedSave.record);
+  }, [completedSave]);
+
+  const showSaveError = error => {
+    Object.keys(pick(error.fieldErrors, Object.keys(defaultValues))).forEach(
+      fieldName =>
+        form.setError(fieldName, {
+          type: 'server',
+          message: t('editor.invalidField'),
+        }),
+    );
+    showErrorToast(error);
+  };
+
+  const submitForm = onSuccess =>
+    form.handleSubmit(
+      async values => {
+        try {
+          const record = await saveRecord(values);
+          if (record) {
+            setLoadedRecord(record);
+            await afterSave?.(record, values);
+            showToast({message: t('editor.saved'), tone: 'success'});
+            onSuccess(record, values);
+          }
+        } catch (error) {
+          showSaveError(error);
+        }
+      },
+      () => showToast({message: t('editor.invalidForm'), tone: 'error'}),
+    )();
+
+  /** `options.onSaved` replaces `onSaved` for this one save. */
+  const save = options =>
+    submitForm((record, values) => {
+      loadRecord(record, {...values, ...pick(record, Object.keys(values))});
+      setCompletedSave({
+        record,
+        onSaved: options?.onSaved ?? onSaved ?? (() => navigation.goBack()),
+      });
+    });
+
+  const saveAndAddAnother = retainedValues =>
+    submitForm(() =>
+      loadRecord(undefined, {...defaultValues, ...retainedValues}),
+    );
+
+  return {
+    ...form,
+    entityType,
+    isDeletedElsewhere: Boolean(recordId) && !storedRecord,
+    isNew: !loadedRecord,
+    isRestored,
+    isSaving: form.formState.isSubmitting && !prompt,
+    prompt,
+    discardChanges: () => loadRecord(storedRecord),
+    save,
+    saveAndAddAnother,
+  };
+};
+
+export default useRecordForm;

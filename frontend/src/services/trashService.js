@@ -1,0 +1,19 @@
+import httpClient from './httpClient';
+
+/**
+ * @param {string} [pageUrl] The `next` address of the previous page.
+ * @returns {Promise<import('./apiSchema').PaginatedDeletionList>}
+ */
+export const fetchTrashPage = async (pageUrl = '/trash') => {
+  const {data} = await httpClient.get(pageUrl);
+  return data;
+};
+
+/** Restores a record together with the records that were deleted with it. */
+export const restoreRecord = async id => {
+  await httpClient.post(`/trash/${id}/restore`);
+};
+
+export const purgeTrash = async () => {
+  await httpClient.delete('/trash');
+};
