@@ -27,4 +27,17 @@ const normalizeCharacter = memoize(character => {
 const normalizeSearchText = text =>
   text.toLowerCase().replace(NON_ASCII_PATTERN, normalizeCharacter);
 
+/** Maps an index in `normalizeSearchText(text)` back to an index in `text`. */
+export const getSourceIndex = (text, normalizedIndex) => {
+  let sourceIndex = normalizedIndex;
+  for (const match of text.matchAll(NON_ASCII_PATTERN)) {
+    const normalizedLength = normalizeSearchText(match[0]).length;
+    if (match.index + normalizedLength > sourceIndex) {
+      return Math.min(match.index, sourceIndex);
+    }
+    sourceIndex += 1 - normalizedLength;
+  }
+  return sourceIndex;
+};
+
 export default normalizeSearchText;

@@ -44,6 +44,7 @@ const createSearchDocument = (entityType, record) => {
   const name = record.name ?? record.title ?? '';
   const texts = getContentFields(entityType, record).map(field => field.text);
   return {
+    record,
     names: [name].concat(record.aliases ?? []).map(normalizeSearchText),
     fullText: normalizeSearchText([name].concat(texts).join('\n')),
   };
@@ -52,8 +53,8 @@ const createSearchDocument = (entityType, record) => {
 /**
  * Returns the normalized text of `record`, computed once per record version.
  *
- * @returns {{names: string[], fullText: string}} `names` is the name followed
- *   by the aliases; `fullText` is every searchable field.
+ * @returns {{record: object, names: string[], fullText: string}} `names` is the
+ *   name followed by the aliases; `fullText` is every searchable field.
  */
 export const getSearchDocument = (entityType, record) => {
   let searchDocument = documentsByRecord.get(record);
@@ -63,6 +64,8 @@ export const getSearchDocument = (entityType, record) => {
   }
   return searchDocument;
 };
+
+export const hasSearchDocument = record => documentsByRecord.has(record);
 
 export const includesAllTerms = (normalizedText, terms) =>
   terms.every(term => normalizedText.includes(term));

@@ -1,0 +1,49 @@
+import {Lexer, Marked} from 'marked';
+
+const MAX_NESTING_DEPTH = 10;
+
+const skipRule = () => undefined;
+
+// Without these rules HTML stays literal text, an indented paragraph stays
+// prose, and a line such as "[Secret]: poison" is not hidden as a definition.
+const LEXER_OPTIONS = new Marked({
+  gfm: true,
+  breaks: true,
+  tokenizer: {html: skipRule, tag: skipRule, code: skipRule, def: skipRule},
+}).defaults;
+
+/**
+ * Leaves text below MAX_NESTING_DEPTH unparsed. Unbounded nesting, such as a
+ * long row of ">", overflows the stack in the lexer and in the native view tree.
+ */
+class DepthLimitedLexer extends Lexer {
+  nestingDepth = 0;
+
+  blockTokens(source, tokens = [], ...rest) {
+    return this.limitDepth(source, tokens, () =>
+      super.blockTokens(source, tokens, ...rest),
+    );
+  }
+
+  inlineTokens(source, tokens = [], ...rest) {
+    return this.limitDepth(source, tokens, () =>
+      super.inlineTokens(source, tokens, ...rest),
+    );
+  }
+
+  limitDepth(source, tokens, tokenizeSource) {
+    if (this.nestingDepth === MAX_NESTING_DEPTH) {
+      tokens.push({type: 'text', raw: source, text: source});
+      return tokens;
+    }
+    this.nestingDepth += 1;
+    const result = tokenizeSource();
+    this.nestingDepth -= 1;
+    return result;
+  }
+}
+
+/** @returns {import('marked').Token[]} The block tokens of `text`. */
+const parseMarkdown = text => new DepthLimitedLexer(LEXER_OPTIONS).lex(text);
+
+export default parseMarkdown;
