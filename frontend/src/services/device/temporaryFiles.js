@@ -1,0 +1,59 @@
+import {fromByteArray} from 'base64-js';
+import RNFS from 'react-native-fs';
+import createId from '../../utilities/createId';
+
+// On Android, react-native-share can only expose files in the caches directory.
+const TEMPORARY_DIRECTORY = `${RNFS.CachesDirectoryPath}/temporary`;
+
+// Reserved in a file name or in a file URI. File names can derive from record titles.
+const RESERVED_CHARACTERS = /[\\/:*?"<>|#%\p{Cc}]/gu;
+
+export const toFileUri = path => `file://${encodeURI(path)}`;
+
+/** Returns a path for `fileName` in a new directory, so that equal names cannot collide. */
+export const createTemporaryPath = async fileName => {
+  const directory = `${TEMPORARY_DIRECTORY}/${createId()}`;
+  await RNFS.mkdir(directory);
+  return `${directory}/${fileName.replace(RESERVED_CHARACTERS, '_')}`;
+};
+
+/**
+ * @param {string} fileName
+ * @param {string | ArrayBuffer} content
+ * @returns {Promise<string>} The path of the new file.
+ */
+export const writeTemporaryFile = async (fileName, content) => {
+  const path = await createTemporaryPath(fileName);
+  if (typeof content === 'string') {
+    await RNFS.writeFile(path, content, 'utf8');
+  } else {
+    await RNFS.writeFile(
+      path,
+      fromByteArray(new Uint8Array(content)),
+      'base64',
+    );
+  }
+  return path;
+};
+
+/** @returns {Promise<import('./nativeDeviceServices').DeviceFile>} */
+export const createDeviceFile = async ({path, name, mimeType}) => {
+  const {size} = await RNFS.stat(path);
+  return {
+    name,
+    size,
+    formDataPart: {uri: toFileUri(path), name, type: mimeType},
+    readText: () => RNFS.readFile(path, 'utf8'),
+  };
+};
+
+export const createTextFile = async ({name, mimeType, text}) => {
+  const path = await writeTemporaryFile(name, text);
+  return createDeviceFile({path, name, mimeType});
+};
+
+export const deleteTemporaryFiles = async () => {
+  if (await RNFS.exists(TEMPORARY_DIRECTORY)) {
+    await RNFS.unlink(TEMPORARY_DIRECTORY);
+  }
+};
