@@ -17,6 +17,7 @@ const CONTEXT_FIELDS = [
   'roleId',
   'sourceRoleId',
   'targetRoleId',
+  'linkTargetId',
 ];
 
 const getFormKey = (entityType, recordId, defaultValues) => {
@@ -54,6 +55,7 @@ const useRecordForm = ({
   const [formKey] = useState(() =>
     getFormKey(entityType, recordId, defaultValues),
   );
+  const [isSubmitting, setIsSubmitting] = useState(false);
   const [completedSave, setCompletedSave] = useState(null);
 
   const getFormValues = record => ({
@@ -101,6 +103,7 @@ const useRecordForm = ({
   const submitForm = onSuccess =>
     form.handleSubmit(
       async values => {
+        setIsSubmitting(true);
         try {
           const record = await saveRecord(values);
           if (record) {
@@ -112,6 +115,7 @@ const useRecordForm = ({
         } catch (error) {
           showSaveError(error);
         }
+        setIsSubmitting(false);
       },
       () => showToast({message: t('editor.invalidForm'), tone: 'error'}),
     )();
@@ -133,11 +137,10 @@ const useRecordForm = ({
 
   return {
     ...form,
-    entityType,
     isDeletedElsewhere: Boolean(recordId) && !storedRecord,
     isNew: !loadedRecord,
     isRestored,
-    isSaving: form.formState.isSubmitting && !prompt,
+    isSaving: isSubmitting && !prompt?.isOpen,
     prompt,
     discardChanges: () => loadRecord(storedRecord),
     save,

@@ -1,4 +1,5 @@
 import axios from 'axios';
+import isPlainObject from 'lodash/isPlainObject';
 import ApiError from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -20,14 +21,14 @@ export const configureHttpClient = ({baseUrl, getToken, onUnauthorized}) => {
   sessionCallbacks = {getToken, onUnauthorized};
 };
 
-const readErrorBody = async ({config, data, headers}) => {
-  if (!headers['content-type']?.includes('application/json')) {
-    return {};
+// The body is empty when it is not JSON, as from a reverse proxy.
+const readErrorBody = ({config, data}) => {
+  if (config.responseType === 'arraybuffer') {
+    return new Response(data).json().catch(() => ({}));
   }
-  return config.responseType === 'json' ? data : new Response(data).json();
+  return isPlainObject(data) ? data : {};
 };
 
-// A reverse proxy answers without the API's error format.
 const getFallbackCode = status => {
   if (status >= 500) {
     return 'server_error';

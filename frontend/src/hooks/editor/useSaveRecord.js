@@ -14,7 +14,7 @@ const FIELDS_NOT_COPIED = ['createdAt', 'updatedAt', 'adventureOrder'];
 
 /**
  * Writes form values to the server. When the user must decide how to go on,
- * the save waits and `prompt` describes the question:
+ * the save waits and `prompt`, with `isOpen` set, describes the question:
  * - `{type: 'conflict', currentRecord, changes, fieldNames, answer}`, answered
  *   with 'overwrite', 'reload' or 'cancel';
  * - `{type: 'deleted', answer}`, answered with 'saveAsNew' or 'cancel'.
@@ -27,9 +27,10 @@ const useSaveRecord = ({entityType, loadedRecord, onReload}) => {
 
   const askUser = async question => {
     const choice = await new Promise(answer =>
-      setPrompt({...question, answer}),
+      setPrompt({...question, answer, isOpen: true}),
     );
-    setPrompt(null);
+    // The question stays, so that its sheet has content while it closes.
+    setPrompt(openPrompt => ({...openPrompt, isOpen: false}));
     return choice;
   };
 
