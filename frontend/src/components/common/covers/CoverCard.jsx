@@ -1,0 +1,39 @@
+import compact from 'lodash/compact';
+import {View} from 'react-native';
+import useDateFormat from '../../../hooks/useDateFormat';
+import useOpenRecord from '../../../hooks/useOpenRecord';
+import useStyles from '../../../hooks/useStyles';
+import layout from '../../../styles/base/layout';
+import cardStyles from '../../../styles/components/cards';
+import AiBadge from '../AiBadge';
+import AppText from '../AppText';
+import Card from '../Card';
+import Cover from './Cover';
+
+/** A record's card on Home. The edit date follows the `details` strings. */
+const CoverCard = ({entityType, record, details}) => {
+  const styles = useStyles(cardStyles);
+  const openRecord = useOpenRecord();
+  const {formatEditedDate} = useDateFormat();
+  const subtitleParts = [...details, formatEditedDate(record.updatedAt)];
+  return (
+    <Card
+      onPress={() => openRecord(entityType, record)}
+      style={styles.coverCard}>
+      <Cover recordId={record.id} isBanner style={styles.coverCardImage} />
+      <View style={styles.coverCardText}>
+        <View style={layout.row}>
+          <AppText variant="heading" numberOfLines={2} style={layout.fill}>
+            {record.title}
+          </AppText>
+          {record.aiGenerated && <AiBadge />}
+        </View>
+        <AppText variant="secondary" color="textSubtle">
+          {compact(subtitleParts).join(' · ')}
+        </AppText>
+      </View>
+    </Card>
+  );
+};
+
+export default CoverCard;

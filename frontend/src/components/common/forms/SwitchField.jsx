@@ -1,0 +1,19 @@
+import {useController} from 'react-hook-form';
+import RowGroup from '../RowGroup';
+import SwitchRow from '../SwitchRow';
+
+const SwitchField = ({control, name, label, hint}) => {
+  const {field} = useController({control, name});
+  return (
+    <RowGroup>
+      <SwitchRow
+        title={label}
+        subtitle={hint}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </RowGroup>
+  );
+};
+
+export default SwitchField;

@@ -1,0 +1,61 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import usePreference from '../../hooks/usePreference';
+import useRecordList from '../../hooks/useRecordList';
+import layout from '../../styles/base/layout';
+import {sortRecords} from '../../utilities/sortRecords';
+import CoverCard from '../common/covers/CoverCard';
+import ScreenList from '../common/screen/ScreenList';
+import SectionHeader from '../common/SectionHeader';
+import SortButton from '../common/SortButton';
+import ScenarioCard from '../scenarios/ScenarioCard';
+import HomeEmptyState from './HomeEmptyState';
+
+const CARD_RENDERERS = {
+  campaigns: campaign => (
+    <CoverCard entityType="campaigns" record={campaign} details={[]} />
+  ),
+  adventures: adventure => (
+    <CoverCard entityType="adventures" record={adventure} details={[]} />
+  ),
+  scenarios: scenario => <ScenarioCard scenario={scenario} />,
+};
+
+/** Home's list of campaigns, adventures or scenarios. */
+const CoverCardList = ({entityType, onStartDraft}) => {
+  const {t} = useTranslation();
+  const records = useRecordList(entityType);
+  const [sortOrder, setSortOrder] = usePreference(
+    'homeSortOrder',
+    'lastEdited',
+  );
+  const sortedRecords = useMemo(
+    () => sortRecords(records, sortOrder),
+    [records, sortOrder],
+  );
+
+  const header = (
+    <View style={layout.listHeader}>
+      <SectionHeader
+        label={t(`home.count.${entityType}`, {count: records.length})}>
+        <SortButton sortOrder={sortOrder} onChange={setSortOrder} />
+      </SectionHeader>
+    </View>
+  );
+
+  return (
+    <ScreenList
+      data={sortedRecords}
+      ListHeaderComponent={records.length > 0 ? header : null}
+      ListEmptyComponent={
+        <HomeEmptyState entityType={entityType} onStartDraft={onStartDraft} />
+      }
+      renderItem={({item}) => (
+        <View style={layout.listItem}>{CARD_RENDERERS[entityType](item)}</View>
+      )}
+    />
+  );
+};
+
+export default CoverCardList;

@@ -1,0 +1,27 @@
+import useSyncStatus from '../../hooks/useSyncStatus';
+import CoverCardList from './CoverCardList';
+import FirstSyncState from './FirstSyncState';
+
+const HomeTabContent = ({entityType, onStartDraft}) => {
+  const {isFirstSyncPending, isOffline, hasSyncError, receivedRecordCount} =
+    useSyncStatus();
+  const hasFailed = isOffline || hasSyncError;
+  // What an interrupted first sync has delivered stays readable.
+  const hasPartialRecords = hasFailed && receivedRecordCount > 0;
+
+  if (isFirstSyncPending && !hasPartialRecords) {
+    return <FirstSyncState hasFailed={hasFailed} />;
+  }
+  if (entityType === 'libraryItems') {
+    return null;
+  }
+  return (
+    <CoverCardList
+      key={entityType}
+      entityType={entityType}
+      onStartDraft={onStartDraft}
+    />
+  );
+};
+
+export default HomeTabContent;

@@ -1,0 +1,51 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Screen from '../../components/common/screen/Screen';
+import SegmentedControl from '../../components/common/SegmentedControl';
+import CreateButton from '../../components/home/CreateButton';
+import HomeHeader from '../../components/home/HomeHeader';
+import HomeTabContent from '../../components/home/HomeTabContent';
+import SyncNotices from '../../components/home/SyncNotices';
+import useIndexedRecords from '../../hooks/search/useIndexedRecords';
+import usePreference from '../../hooks/usePreference';
+import useSheetState from '../../hooks/useSheetState';
+import layout from '../../styles/base/layout';
+import {recordIcons} from '../../styles/tokens/icons';
+
+const TABS = ['campaigns', 'adventures', 'scenarios', 'libraryItems'];
+
+const HomeScreen = () => {
+  const {t} = useTranslation();
+  const [activeTab, setActiveTab] = usePreference('homeTab', 'campaigns');
+  const draftSheet = useSheetState();
+  // Builds the search index in the background, before the first search.
+  useIndexedRecords();
+
+  const tabOptions = TABS.map(entityType => ({
+    value: entityType,
+    label: t(`home.tabs.${entityType}`),
+    icon: recordIcons[entityType],
+  }));
+
+  return (
+    <Screen>
+      <HomeHeader />
+      <View style={layout.toolbar}>
+        <SyncNotices />
+        <SegmentedControl
+          variant="primary"
+          options={tabOptions}
+          value={activeTab}
+          onChange={setActiveTab}
+        />
+      </View>
+      <HomeTabContent
+        entityType={activeTab}
+        onStartDraft={draftSheet.openSheet}
+      />
+      <CreateButton onStartDraft={draftSheet.openSheet} />
+    </Screen>
+  );
+};
+
+export default HomeScreen;

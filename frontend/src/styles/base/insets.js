@@ -1,0 +1,22 @@
+import {sizes, spacing} from '../tokens/spacing';
+
+// Styles for safe-area insets, which are known only at run time.
+
+export const getTopInsetStyle = (insets, extraPadding = 0) => ({
+  paddingTop: insets.top + extraPadding,
+});
+
+export const getBottomInsetStyle = (insets, extraPadding = 0) => ({
+  paddingBottom: insets.bottom + extraPadding,
+});
+
+export const getSideInsetStyle = insets => ({
+  paddingLeft: insets.left,
+  paddingRight: insets.right,
+});
+
+/** The end of the content scrolls clear of the "+" button and the home bar. */
+export const getScrollContentStyle = insets => ({
+  ...getBottomInsetStyle(insets, sizes.floatingButton + spacing.xl),
+  paddingHorizontal: sizes.screenMargin,
+});

@@ -1,0 +1,1 @@
+export const durations = {short: 160, medium: 240};
