@@ -1,0 +1,74 @@
+"""The layout that player sheets and organizer sheets share. It prints only what it is given."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass
+from itertools import chain
+from typing import NamedTuple
+
+from reportlab.platypus import Flowable
+
+from apps.pdf.cast import get_faction_colour
+from apps.pdf.limits import check_character_count
+from apps.pdf.typesetting import styles
+from apps.pdf.typesetting.banner import Banner
+from apps.pdf.typesetting.document import PdfDocument
+from apps.pdf.typesetting.flowables import build_divider, build_section_label, build_subheading
+from apps.pdf.typesetting.markdown import build_markdown
+from apps.pdf.typesetting.panel import Panel
+from apps.pdf.typesetting.text import build_paragraph
+from apps.scenarios.models import Faction
+
+
+class Entry(NamedTuple):
+    heading: str = ""
+    caption: str = ""
+    text: str = ""
+    organizer_text: str = ""
+
+
+@dataclass(frozen=True)
+class RoleSheet:
+    label: str
+    role_name: str
+    subtitle: str
+    footer_text: str
+    banner_faction: Faction | None
+    sections: dict[str, list[Entry]]
+    """The entries under each section label. Blank entries and empty sections are left out."""
+
+
+def add_role_sheets(document: PdfDocument, sheets: list[RoleSheet]) -> None:
+    check_character_count(sum(map(count_characters, sheets)))
+    for sheet in sheets:
+        document.restart_page_numbers()
+        document.add_bookmark(sheet.role_name)
+        document.add_pages_with_footer(build_sheet(sheet, document.labels), sheet.footer_text)
+
+
+def count_characters(sheet: RoleSheet) -> int:
+    return sum(len(text) for entry in chain(*sheet.sections.values()) for text in entry)
+
+
+def build_sheet(sheet: RoleSheet, labels: dict[str, str]) -> Iterator[Flowable]:
+    faction = sheet.banner_faction
+    colour = get_faction_colour(faction)
+    yield Banner(
+        sheet.label, sheet.role_name, sheet.subtitle, colour, faction.name if faction else ""
+    )
+    for section_label, entries in sheet.sections.items():
+        filled_entries = [entry for entry in entries if any(text.strip() for text in entry)]
+        for index, entry in enumerate(filled_entries):
+            if index == 0:
+                yield from build_section_label(section_label, colour)
+            elif not entry.heading:
+                yield build_divider()
+            yield from build_entry(entry, labels)
+
+
+def build_entry(entry: Entry, labels: dict[str, str]) -> Iterator[Flowable]:
+    if entry.heading:
+        yield from build_subheading(entry.heading, entry.caption)
+    yield from build_markdown(entry.text)
+    if notes := build_markdown(entry.organizer_text, styles.NOTE, is_in_panel=True):
+        label = build_paragraph(labels["organizer_only"], styles.PANEL_LABEL)
+        yield Panel([label, *notes], styles.PRIMARY_COLOUR, styles.PRIMARY_CONTAINER_COLOUR)

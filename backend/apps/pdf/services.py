@@ -1,0 +1,61 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from apps.campaigns.models import Adventure
+from apps.common.errors import ApiError
+from apps.library.models import LibraryItem
+from apps.pdf.cast import load_cast
+from apps.pdf.choices import DocumentType, OptionalField
+from apps.pdf.documents.badges import add_badges
+from apps.pdf.documents.booklet import add_booklet
+from apps.pdf.documents.cast_list import add_cast_list
+from apps.pdf.documents.handout import add_handout
+from apps.pdf.documents.organizer_sheets import add_organizer_sheets
+from apps.pdf.documents.player_sheets import add_player_sheets
+from apps.pdf.labels import load_labels
+from apps.pdf.typesetting.document import PdfDocument
+from apps.scenarios.models import Scenario
+
+
+def print_scenario(
+    scenario: Scenario,
+    *,
+    document_type: str,
+    language: str,
+    paper_size: str,
+    include_fields: Collection[str] = (),
+    faction_id: UUID | None = None,
+    role_id: UUID | None = None,
+) -> PdfDocument:
+    cast = load_cast(scenario, faction_id, role_id)
+    if not cast:
+        raise ApiError(
+            f"Scenario {scenario.id} has no role for factionId {faction_id} and roleId {role_id}.",
+            code="no_roles_to_print",
+        )
+    subject = cast[0].role.name if role_id else scenario.title
+    title = f"{subject} – {load_labels(language)[document_type]}"
+    document = PdfDocument(title, language, paper_size)
+    match document_type:
+        case DocumentType.PLAYER_SHEETS:
+            add_player_sheets(document, cast, include_fields)
+        case DocumentType.ORGANIZER_SHEETS:
+            add_organizer_sheets(document, cast)
+        case DocumentType.CAST_LIST:
+            add_cast_list(document, cast, scenario.title)
+        case DocumentType.BADGES:
+            shows_faction = OptionalField.FACTION in include_fields
+            add_badges(document, cast, scenario.title, shows_faction=shows_faction)
+    return document
+
+
+def print_adventure(adventure: Adventure, *, language: str, paper_size: str) -> PdfDocument:
+    document = PdfDocument(adventure.title, language, paper_size)
+    add_booklet(document, adventure)
+    return document
+
+
+def print_library_item(item: LibraryItem, *, language: str, paper_size: str) -> PdfDocument:
+    document = PdfDocument(item.title, language, paper_size)
+    add_handout(document, item)
+    return document

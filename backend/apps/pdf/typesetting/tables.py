@@ -1,0 +1,75 @@
+from collections.abc import Iterator, Sequence
+
+from markdown_it.tree import SyntaxTreeNode
+from reportlab.lib.enums import TA_CENTER, TA_LEFT, TA_RIGHT
+from reportlab.platypus import Flowable, Paragraph, Table
+
+from apps.pdf.typesetting import styles
+from apps.pdf.typesetting.flowables import HEADING_REQUIRED_HEIGHT, RequiredSpace
+from apps.pdf.typesetting.fonts import PROSE_BOLD_FONT, PROSE_FONT
+from apps.pdf.typesetting.inline_markdown import convert_to_markup_lines
+
+MAX_COLUMN_COUNT = 12
+MAX_CELL_COUNT = 20_000
+
+# A column's share of the width follows the length of its longest cell, within these bounds.
+MIN_COLUMN_WEIGHT = 12
+MAX_COLUMN_WEIGHT = 36
+
+CELL_STYLES = {
+    f"text-align:{name}": styles.NOTE.clone(name, alignment=alignment)
+    for name, alignment in (("left", TA_LEFT), ("center", TA_CENTER), ("right", TA_RIGHT))
+}
+
+
+def can_typeset_tables(text: str) -> bool:
+    """Tell whether every table that text may hold fits the page width and MAX_CELL_COUNT.
+
+    This is decided before parsing, because the parser pads each short row to the full width.
+    """
+    lines = text.splitlines()
+    column_count = max((line.strip("| ").count("|") + 1 for line in lines), default=0)
+    return column_count <= MAX_COLUMN_COUNT and column_count * len(lines) <= MAX_CELL_COUNT
+
+
+def build_table_row(
+    cells: Sequence[Flowable | list[Flowable]],
+    column_weights: Sequence[float],
+    *,
+    is_header: bool = False,
+) -> Table:
+    """Make one row a Table: a Table of many rows takes quadratic time to split into pages."""
+    rule = (1, styles.TEXT_COLOUR) if is_header else (0.5, styles.RULE_COLOUR)
+    return Table(
+        [cells],
+        colWidths=[f"{weight / sum(column_weights):%}" for weight in column_weights],
+        style=[
+            ("VALIGN", (0, 0), (-1, -1), "TOP"),
+            ("LEFTPADDING", (0, 0), (-1, -1), 0),
+            ("TOPPADDING", (0, 0), (-1, -1), 4),
+            ("BOTTOMPADDING", (0, 0), (-1, -1), 4),
+            ("LINEBELOW", (0, 0), (-1, -1), *rule),
+        ],
+        # A row splits only if both parts are at least this many points high.
+        splitInRow=40,
+    )
+
+
+def build_markdown_table(node: SyntaxTreeNode) -> Iterator[Flowable]:
+    rows = [row.children for row_group in node.children for row in row_group.children]
+    column_weights = [get_column_weight(column) for column in zip(*rows, strict=True)]
+    yield RequiredSpace(HEADING_REQUIRED_HEIGHT)
+    for index, row in enumerate(rows):
+        cells = [build_cell(cell) for cell in row]
+        yield build_table_row(cells, column_weights, is_header=index == 0)
+
+
+def get_column_weight(cells: Sequence[SyntaxTreeNode]) -> int:
+    longest_length = max(len(cell.children[0].content) for cell in cells)
+    return min(max(longest_length, MIN_COLUMN_WEIGHT), MAX_COLUMN_WEIGHT)
+
+
+def build_cell(cell: SyntaxTreeNode) -> Paragraph:
+    font_name = PROSE_BOLD_FONT if cell.type == "th" else PROSE_FONT
+    markup = "".join(convert_to_markup_lines(cell.children[0].content, font_name))
+    return Paragraph(markup, CELL_STYLES[str(cell.attrs.get("style", "text-align:left"))])
