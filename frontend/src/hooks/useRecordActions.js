@@ -32,10 +32,11 @@ const useRecordActions = () => {
     };
 
     const undoDeletion = async id => {
-      const {isSuccess} = await runThunk(runWrite(() => restoreRecord(id)));
-      if (isSuccess) {
-        showToast({message: t('trash.restored'), tone: 'success'});
+      const outcome = await runThunk(runWrite(() => restoreRecord(id)));
+      if (outcome.isSuccess) {
+        showToast({message: t('trash.restored')});
       }
+      return outcome;
     };
 
     return {
@@ -54,6 +55,7 @@ const useRecordActions = () => {
         }
         return outcome;
       },
+      restoreRecord: undoDeletion,
       runWrite: sendRequest => runThunk(runWrite(sendRequest)),
       importDocument: exportDocument =>
         runThunk(importDocument(exportDocument)),

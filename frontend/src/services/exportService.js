@@ -12,10 +12,12 @@ export const fetchExportDocument = async () => {
 
 /**
  * @param {ExportDocument} exportDocument
+ * @param {(fraction: number) => void} [onProgress] Reports the upload.
  * @returns {Promise<import('./apiSchema').ImportResult>}
  */
-export const postImport = async exportDocument => {
+export const postImport = async (exportDocument, onProgress) => {
   const {data} = await httpClient.post('/import', exportDocument, {
+    onUploadProgress: ({progress = 0}) => onProgress?.(progress),
     timeout: FILE_TRANSFER_TIMEOUT_MS,
   });
   return data;

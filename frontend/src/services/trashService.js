@@ -4,8 +4,10 @@ import httpClient from './httpClient';
  * @param {string} [pageUrl] The `next` address of the previous page.
  * @returns {Promise<import('./apiSchema').PaginatedDeletionList>}
  */
-export const fetchTrashPage = async (pageUrl = '/trash') => {
-  const {data} = await httpClient.get(pageUrl);
+export const fetchTrashPage = async pageUrl => {
+  // Only the cursor: behind a proxy, `pageUrl` can name another scheme or host.
+  const cursor = pageUrl && new URL(pageUrl).searchParams.get('cursor');
+  const {data} = await httpClient.get('/trash', {params: {cursor}});
   return data;
 };
 

@@ -1,5 +1,6 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
+import sumBy from 'lodash/sumBy';
 
 const EMPTY_LIST = Object.freeze([]);
 
@@ -18,6 +19,12 @@ export const selectRecord = (state, entityType, id) =>
 /** The list is in no defined order and is shared: sort a copy of it. */
 export const selectRecordList = (state, entityType) =>
   listRecords(selectRecordMap(state, entityType));
+
+export const selectRecordCount = state =>
+  sumBy(
+    Object.values(state.records),
+    recordMap => listRecords(recordMap).length,
+  );
 
 /** Selects the records whose `fieldName` equals `value`, in no defined order. */
 export const selectRecordsByField = (state, entityType, fieldName, value) =>

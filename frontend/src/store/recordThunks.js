@@ -129,5 +129,5 @@ export const deleteRecord = (entityType, id, params) => dispatch => {
 };
 
 /** Resolves to `{createdCount, updatedCount, skippedCount}`. */
-export const importDocument = exportDocument =>
-  runWrite(() => postImport(exportDocument));
+export const importDocument = (exportDocument, onProgress) =>
+  runWrite(() => postImport(exportDocument, onProgress));

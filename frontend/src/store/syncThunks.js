@@ -1,10 +1,12 @@
 import isEqual from 'lodash/isEqual';
 import {writeChanges} from '../services/cache/localCache';
 import {removeSession, saveSession} from '../services/cache/sessionStorage';
+import {updateProfileLanguage} from '../services/sessionService';
 import {fetchSyncPage} from '../services/syncService';
 import {syncPageReceived} from './actions';
 import {moveCacheToBackupFile} from './backupThunks';
 import {completeDeletion} from './deletionThunks';
+import {selectPreference} from './preferencesSlice';
 import {profileChanged, selectIsSignedIn, signedOut} from './sessionSlice';
 import {attemptStorageWrite} from './storageThunks';
 import {
@@ -14,7 +16,13 @@ import {
   syncSucceeded,
 } from './syncSlice';
 
-const updateProfile = profile => async (dispatch, getState) => {
+// The language can change offline, so the sync is what sends it to the server.
+const syncProfile = serverProfile => async (dispatch, getState) => {
+  const language = selectPreference(getState(), 'language');
+  const profile =
+    language && language !== serverProfile.language
+      ? await updateProfileLanguage(language)
+      : serverProfile;
   const {token, profile: storedProfile} = getState().session;
   if (!isEqual(profile, storedProfile)) {
     dispatch(profileChanged(profile));
@@ -40,7 +48,7 @@ const downloadChanges = () => async (dispatch, getState) => {
     }
     cursor = page.cursor;
   } while (page.hasNextPage);
-  await dispatch(updateProfile(page.profile));
+  await dispatch(syncProfile(page.profile));
   dispatch(syncSucceeded(new Date().toISOString()));
 };
 

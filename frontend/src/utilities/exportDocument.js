@@ -1,8 +1,11 @@
 import isPlainObject from 'lodash/isPlainObject';
-import {ENTITY_TYPES, mapEntityTypes} from './entityTypes';
+import {v5 as createNameBasedUuid} from 'uuid';
+import {countRecords, ENTITY_TYPES, mapEntityTypes} from './entityTypes';
 
 const SCHEMA_VERSION = 1;
+const MAX_FILE_BYTES = 64 * 1024 * 1024;
 
+export const EXPORT_MIME_TYPE = 'application/json';
 export const OFFLINE_EXPORT_NOTE = 'partial (offline)';
 
 /** A file that cannot be imported. `code` is a key of the `errors` strings. */
@@ -21,6 +24,10 @@ export const buildExportDocument = (recordMaps, note) => ({
   note,
   ...mapEntityTypes(entityType => Object.values(recordMaps[entityType])),
 });
+
+/** The id that an import gives to a record that `profileId` does not own. */
+export const getImportedId = (profileId, id) =>
+  createNameBasedUuid(id, profileId);
 
 const parseJson = text => {
   try {
@@ -66,6 +73,27 @@ export const parseExportDocument = text => {
       'export_invalid',
       'a record collection is not a list of objects',
     );
+  }
+  return exportDocument;
+};
+
+/**
+ * Reads a picked file and resolves to an export document that has records.
+ * @throws {ExportFileError}
+ */
+export const readExportFile = async file => {
+  if (file.size > MAX_FILE_BYTES) {
+    throw new ExportFileError(
+      'export_too_large',
+      `file size ${file.size} exceeds ${MAX_FILE_BYTES} bytes`,
+    );
+  }
+  const text = await file.readText().catch(error => {
+    throw new ExportFileError('export_unreadable', error.message);
+  });
+  const exportDocument = parseExportDocument(text);
+  if (countRecords(exportDocument) === 0) {
+    throw new ExportFileError('export_empty', 'the document has no records');
   }
   return exportDocument;
 };

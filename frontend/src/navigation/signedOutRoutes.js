@@ -1,0 +1,5 @@
+import RecoveryCodeEntryScreen from '../screens/settings/RecoveryCodeEntryScreen';
+
+export default {
+  RecoveryCodeEntry: {component: RecoveryCodeEntryScreen},
+};
