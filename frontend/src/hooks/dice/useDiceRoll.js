@@ -1,6 +1,5 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-
 import {showToast} from '../../services/toastService';
 import rollDice from '../../utilities/dice/rollDice';
 
