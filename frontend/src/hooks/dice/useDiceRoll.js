@@ -8,7 +8,8 @@ const useDiceRoll = () => {
   const {t} = useTranslation();
 
   return useCallback(
-    notation => showToast({message: t('dice.result', rollDice(notation))}),
+    notation =>
+      showToast({message: t('dice.result', rollDice(notation)), tone: 'dice'}),
     [t],
   );
 };

@@ -1,0 +1,67 @@
+import {useTranslation} from 'react-i18next';
+import useDraftRequest from '../../hooks/drafts/useDraftRequest';
+import useIsOffline from '../../hooks/useIsOffline';
+import AppText from '../common/AppText';
+import Badge from '../common/Badge';
+import Button from '../common/Button';
+import Sheet from '../common/sheets/Sheet';
+import DraftNotice from './DraftNotice';
+import DraftProgress from './DraftProgress';
+import DraftRequestFields from './DraftRequestFields';
+
+/** `onShowDraft` is given when an earlier draft is still waiting to be saved. */
+const DraftRequestSheet = ({
+  source,
+  onGenerated,
+  onShowDraft,
+  ...sheetProps
+}) => {
+  const {t} = useTranslation();
+  const isOffline = useIsOffline();
+  const {control, remainingCount, isGenerating, errorMessage, generateDraft} =
+    useDraftRequest(source, onGenerated);
+
+  const footer = (
+    <>
+      <DraftNotice errorMessage={errorMessage} />
+      <Button
+        icon="wand-magic-sparkles"
+        label={t('drafts.generate')}
+        isDisabled={isOffline}
+        onPress={generateDraft}
+      />
+      {onShowDraft && (
+        <Button
+          variant="text"
+          isCompact
+          label={t('drafts.backToDraft')}
+          onPress={onShowDraft}
+        />
+      )}
+      <AppText variant="caption" color="textHint" isCentered>
+        {t('drafts.languageNote')}
+      </AppText>
+    </>
+  );
+
+  return (
+    <Sheet
+      {...sheetProps}
+      title={t('common.aiDraft')}
+      headerAccessory={
+        <Badge
+          tone="highlight"
+          label={t('drafts.remainingCount', {remainingCount})}
+        />
+      }
+      footer={!isGenerating && footer}>
+      {isGenerating ? (
+        <DraftProgress />
+      ) : (
+        <DraftRequestFields control={control} />
+      )}
+    </Sheet>
+  );
+};
+
+export default DraftRequestSheet;

@@ -1,0 +1,47 @@
+import {useTranslation} from 'react-i18next';
+import useDraftResult from '../../hooks/drafts/useDraftResult';
+import {shouldLinkToSource} from '../../utilities/drafts/draftSource';
+import {MAX_TITLE_LENGTH} from '../../utilities/limits';
+import TagsField from '../common/forms/TagsField';
+import TextField from '../common/forms/TextField';
+import Notice from '../common/Notice';
+import DraftResultSheet from './DraftResultSheet';
+
+const LibraryItemDraftSheet = ({draft, source, onFinished, ...sheetProps}) => {
+  const {t} = useTranslation();
+  const draftResult = useDraftResult({draft, source, onFinished});
+  const {control} = draftResult.form;
+
+  return (
+    <DraftResultSheet draftResult={draftResult} {...sheetProps}>
+      <TextField
+        control={control}
+        name="title"
+        label={t('drafts.fields.name')}
+        maxLength={MAX_TITLE_LENGTH}
+        isRequired
+      />
+      <TextField
+        control={control}
+        name="body"
+        label={t('drafts.fields.description')}
+        multiline
+      />
+      <TagsField
+        control={control}
+        name="tags"
+        label={t('drafts.fields.tags')}
+        placeholder={t('drafts.addTag')}
+      />
+      {shouldLinkToSource(source, draft.kind) && (
+        <Notice
+          tone="neutral"
+          icon="link"
+          message={t('drafts.linkNote', {title: source.record.title})}
+        />
+      )}
+    </DraftResultSheet>
+  );
+};
+
+export default LibraryItemDraftSheet;
