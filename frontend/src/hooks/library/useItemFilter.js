@@ -1,0 +1,56 @@
+import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
+import {useDeferredValue, useMemo, useState} from 'react';
+import {
+  filterItemsByTags,
+  getTagsByFrequency,
+} from '../../utilities/library/itemTags';
+import {ITEM_TYPES} from '../../utilities/library/itemTypes';
+import filterRecords from '../../utilities/search/filterRecords';
+
+const NO_FILTER = {query: '', type: null, tags: []};
+
+// A rarer tag is offered once typing or another tag has narrowed the list.
+const MAX_OFFERED_TAG_COUNT = 30;
+
+/** Filters library `items` by text, type and tags, keeping their order. */
+const useItemFilter = items => {
+  const [filter, setFilter] = useState(NO_FILTER);
+  const {query, type, tags} = useDeferredValue(filter);
+
+  const matchingItems = useMemo(() => {
+    const typeItems = type ? items.filter(item => item.type === type) : items;
+    return filterRecords(
+      'libraryItems',
+      filterItemsByTags(typeItems, tags),
+      query,
+    );
+  }, [items, query, tags, type]);
+
+  const offeredTypes = useMemo(
+    () =>
+      ITEM_TYPES.filter(itemType => items.some(item => item.type === itemType)),
+    [items],
+  );
+
+  // The order comes from all items, so that chips do not trade positions.
+  const allTags = useMemo(() => getTagsByFrequency(items), [items]);
+  const offeredTags = useMemo(() => {
+    const matchingTags = getTagsByFrequency(matchingItems).slice(
+      0,
+      MAX_OFFERED_TAG_COUNT,
+    );
+    return sortBy(union(tags, matchingTags), tag => allTags.indexOf(tag));
+  }, [allTags, matchingItems, tags]);
+
+  return {
+    filter,
+    matchingItems,
+    offeredTypes,
+    offeredTags,
+    updateFilter: changes => setFilter(current => ({...current, ...changes})),
+    clearFilter: () => setFilter(NO_FILTER),
+  };
+};
+
+export default useItemFilter;
