@@ -6,7 +6,11 @@ import useIsOffline from './useIsOffline';
 import useRecordActions from './useRecordActions';
 
 /** Returns a detail screen's menu action that confirms, deletes and goes back. */
-const useDeleteAction = (entityType, record, {message} = {}) => {
+const useDeleteAction = (
+  entityType,
+  record,
+  {message, shouldGoBack = true} = {},
+) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
@@ -23,7 +27,7 @@ const useDeleteAction = (entityType, record, {message} = {}) => {
       return;
     }
     const {isSuccess} = await deleteRecord(entityType, record.id);
-    if (isSuccess && navigation.isFocused()) {
+    if (isSuccess && shouldGoBack && navigation.isFocused()) {
       navigation.goBack();
     }
   };

@@ -3,12 +3,12 @@ import Toast from 'react-native-toast-message';
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
 
-/** Shows a toast. `tone` is 'success' or 'error'. */
+/** Shows a toast. `tone` is 'success', 'error' or 'dice'. */
 export const showToast = ({message, tone = 'success', actionLabel, onAction}) =>
   Toast.show({
     type: tone,
     text1: message,
     visibilityTime:
-      onAction || tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS,
+      onAction || tone !== 'success' ? LONG_DURATION_MS : SHORT_DURATION_MS,
     props: {actionLabel, onAction},
   });

@@ -5,9 +5,14 @@ import buttonStyles from '../../styles/components/buttons';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-const ICON_COLORS = {secondary: 'text', overlay: 'onCover', plain: 'textHint'};
+const ICON_COLORS = {
+  primary: 'onPrimary',
+  secondary: 'text',
+  overlay: 'onCover',
+  plain: 'textHint',
+};
 
-/** `variant` is 'secondary', 'plain' (no fill) or 'overlay' (on a cover). */
+/** `variant` is 'secondary', 'primary', 'plain' or 'overlay' (on a cover). */
 const IconButton = ({icon, color, variant, ...touchableProps}) => {
   const styles = useStyles(buttonStyles);
   const defaultVariant = useContext(IconButtonVariantContext);

@@ -8,7 +8,11 @@ const renderToast = ({isVisible, type, text1, props, hide}) =>
     <ToastMessage tone={type} message={text1} onDismiss={hide} {...props} />
   );
 
-const TOAST_CONFIG = {success: renderToast, error: renderToast};
+const TOAST_CONFIG = {
+  success: renderToast,
+  error: renderToast,
+  dice: renderToast,
+};
 
 /** Shows the toasts of `toastService` above the "+" button and bottom bars. */
 const ToastHost = () => {

@@ -7,7 +7,11 @@ import AppText from './AppText';
 import Icon from './Icon';
 import LinkButton from './LinkButton';
 
-const TONE_ICONS = {success: 'circle-check', error: 'circle-exclamation'};
+const TONE_ICONS = {
+  success: {name: 'circle-check', color: 'success'},
+  error: {name: 'circle-exclamation', color: 'error'},
+  dice: {name: 'dice-d20', color: 'highlight', size: 22},
+};
 
 const ToastMessage = ({tone, message, actionLabel, onAction, onDismiss}) => {
   const styles = useStyles(feedbackStyles);
@@ -23,8 +27,10 @@ const ToastMessage = ({tone, message, actionLabel, onAction, onDismiss}) => {
 
   return (
     <View style={styles.toast}>
-      <Icon name={TONE_ICONS[tone]} color={tone} />
-      <AppText variant="secondary" style={layout.shrink}>
+      <Icon {...TONE_ICONS[tone]} />
+      <AppText
+        variant={tone === 'dice' ? 'rowTitle' : 'secondary'}
+        style={layout.shrink}>
         {message}
       </AppText>
       {onAction && <LinkButton label={actionLabel} onPress={runAction} />}

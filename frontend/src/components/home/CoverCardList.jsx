@@ -5,20 +5,18 @@ import usePreference from '../../hooks/usePreference';
 import useRecordList from '../../hooks/useRecordList';
 import layout from '../../styles/base/layout';
 import {sortRecords} from '../../utilities/sortRecords';
-import CoverCard from '../common/covers/CoverCard';
+import AdventureCard from '../adventures/AdventureCard';
+import CampaignCard from '../campaigns/CampaignCard';
 import ScreenList from '../common/screen/ScreenList';
 import SectionHeader from '../common/SectionHeader';
 import SortButton from '../common/SortButton';
 import ScenarioCard from '../scenarios/ScenarioCard';
+import RecoveryCodeCard from '../settings/RecoveryCodeCard';
 import HomeEmptyState from './HomeEmptyState';
 
 const CARD_RENDERERS = {
-  campaigns: campaign => (
-    <CoverCard entityType="campaigns" record={campaign} details={[]} />
-  ),
-  adventures: adventure => (
-    <CoverCard entityType="adventures" record={adventure} details={[]} />
-  ),
+  campaigns: campaign => <CampaignCard campaign={campaign} />,
+  adventures: adventure => <AdventureCard adventure={adventure} />,
   scenarios: scenario => <ScenarioCard scenario={scenario} />,
 };
 
@@ -37,6 +35,7 @@ const CoverCardList = ({entityType, onStartDraft}) => {
 
   const header = (
     <View style={layout.listHeader}>
+      <RecoveryCodeCard />
       <SectionHeader
         label={t(`home.count.${entityType}`, {count: records.length})}>
         <SortButton sortOrder={sortOrder} onChange={setSortOrder} />

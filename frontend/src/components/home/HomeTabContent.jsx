@@ -1,4 +1,5 @@
 import useSyncStatus from '../../hooks/useSyncStatus';
+import LibraryTab from '../library/LibraryTab';
 import CoverCardList from './CoverCardList';
 import FirstSyncState from './FirstSyncState';
 
@@ -13,7 +14,7 @@ const HomeTabContent = ({entityType, onStartDraft}) => {
     return <FirstSyncState hasFailed={hasFailed} />;
   }
   if (entityType === 'libraryItems') {
-    return null;
+    return <LibraryTab />;
   }
   return (
     <CoverCardList

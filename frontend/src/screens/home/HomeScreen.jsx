@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Screen from '../../components/common/screen/Screen';
 import SegmentedControl from '../../components/common/SegmentedControl';
+import DraftSheet from '../../components/drafts/DraftSheet';
 import CreateButton from '../../components/home/CreateButton';
 import HomeHeader from '../../components/home/HomeHeader';
 import HomeTabContent from '../../components/home/HomeTabContent';
@@ -44,6 +45,7 @@ const HomeScreen = () => {
         onStartDraft={draftSheet.openSheet}
       />
       <CreateButton onStartDraft={draftSheet.openSheet} />
+      <DraftSheet {...draftSheet.sheetProps} />
     </Screen>
   );
 };

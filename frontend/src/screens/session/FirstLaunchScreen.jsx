@@ -9,6 +9,7 @@ import RowGroup from '../../components/common/RowGroup';
 import Screen from '../../components/common/screen/Screen';
 import SelectableRow from '../../components/common/SelectableRow';
 import BrandHero from '../../components/session/BrandHero';
+import BackupFileList from '../../components/settings/BackupFileList';
 import usePreference from '../../hooks/usePreference';
 import useSession from '../../hooks/useSession';
 import {getDeviceLanguage, LANGUAGE_NAMES, LANGUAGES} from '../../i18n';
@@ -44,6 +45,7 @@ const FirstLaunchScreen = ({navigation}) => {
         contentContainerStyle={[layout.grow, getBottomInsetStyle(insets)]}>
         <BrandHero />
         <View style={styles.form}>
+          <BackupFileList />
           <RowGroup role="radiogroup" aria-label={t('session.language')}>
             {LANGUAGES.map(languageCode => (
               <SelectableRow

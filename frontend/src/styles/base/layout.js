@@ -4,6 +4,7 @@ import {sizes, spacing} from '../tokens/spacing';
 const layout = StyleSheet.create({
   fill: {flex: 1},
   grow: {flexGrow: 1},
+  fullWidth: {width: '100%'},
   shrink: {flexShrink: 1},
   centered: {alignItems: 'center', justifyContent: 'center'},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},

@@ -13,7 +13,7 @@ export default createThemedStyles(colors => ({
     paddingHorizontal: 14,
     paddingVertical: 11,
   },
-  accessory: {paddingRight: spacing.sm},
+  accessory: {marginLeft: -spacing.sm, paddingRight: spacing.sm},
 
   group: {...getSurfaceStyle(colors), overflow: 'hidden'},
   divider: {height: 1, backgroundColor: colors.border},

@@ -12,7 +12,6 @@ import useStyles from '../../../hooks/useStyles';
 import {getScrollContentStyle} from '../../../styles/base/insets';
 import layout from '../../../styles/base/layout';
 import rowStyles from '../../../styles/components/rows';
-import moveItem from '../../../utilities/moveItem';
 import IconButton from '../IconButton';
 import ListRow from '../ListRow';
 
@@ -24,14 +23,14 @@ const DRAG_DELAY_MS = 200;
 /**
  * A screen's list of cards that a long press drags. Tapping a card's handle
  * offers "Move up", "Move down" and the actions of `getExtraActions(item)`.
- * `getRowProps(item, index)` returns ListRow props, and `onReorder` receives
- * the items in their new order.
+ * `getRowProps(item, index)` returns ListRow props, and `onMove` receives
+ * `fromIndex` and `toIndex`.
  */
 const ReorderableList = ({
   items,
   getRowProps,
   getExtraActions = () => [],
-  onReorder,
+  onMove,
   ...listProps
 }) => {
   const {t} = useTranslation();
@@ -46,13 +45,13 @@ const ReorderableList = ({
       label: t('common.moveUp'),
       icon: 'arrow-up',
       isDisabled: index === 0,
-      onPress: () => onReorder(moveItem(items, index, index - 1)),
+      onPress: () => onMove(index, index - 1),
     },
     {
       label: t('common.moveDown'),
       icon: 'arrow-down',
       isDisabled: index === items.length - 1,
-      onPress: () => onReorder(moveItem(items, index, index + 1)),
+      onPress: () => onMove(index, index + 1),
     },
   ];
 
@@ -95,7 +94,7 @@ const ReorderableList = ({
       keyExtractor={item => item.id}
       renderItem={renderItem}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
-      onDragEnd={({data, from, to}) => from !== to && onReorder(data)}
+      onDragEnd={({from, to}) => from !== to && onMove(from, to)}
       onScrollOffsetChange={reportScrollOffset}
       containerStyle={layout.fill}
       style={layout.fill}

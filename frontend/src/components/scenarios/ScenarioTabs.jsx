@@ -1,0 +1,52 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import layout from '../../styles/base/layout';
+import Screen from '../common/screen/Screen';
+import ScreenHeader from '../common/screen/ScreenHeader';
+import SearchButton from '../common/screen/SearchButton';
+import SegmentedControl from '../common/SegmentedControl';
+import ScenarioLibraryTab from '../library/ScenarioLibraryTab';
+import PlotsTab from '../plots/PlotsTab';
+import RelationsTab from '../relationships/RelationsTab';
+import ScheduleTab from '../schedule/ScheduleTab';
+import ScenarioOverview from './ScenarioOverview';
+
+const TABS = ['roles', 'plots', 'relations', 'schedule', 'library'];
+
+/** Only the Roles tab has the cover; the others need the height. */
+const ScenarioTabs = ({scenario, activeTab, focusedEntryId, onChangeTab}) => {
+  const {t} = useTranslation();
+  const scenarioId = scenario.id;
+  const tabBar = (
+    <SegmentedControl
+      options={TABS.map(tab => ({
+        value: tab,
+        label: t(`scenarios.tabs.${tab}`),
+      }))}
+      value={activeTab}
+      onChange={onChangeTab}
+    />
+  );
+
+  if (activeTab === 'roles') {
+    return <ScenarioOverview scenario={scenario} tabBar={tabBar} />;
+  }
+  return (
+    <Screen>
+      <ScreenHeader title={scenario.title}>
+        <SearchButton />
+      </ScreenHeader>
+      <View style={layout.toolbar}>{tabBar}</View>
+      {activeTab === 'plots' && <PlotsTab scenarioId={scenarioId} />}
+      {activeTab === 'relations' && <RelationsTab scenarioId={scenarioId} />}
+      {activeTab === 'schedule' && (
+        <ScheduleTab scenarioId={scenarioId} focusedEntryId={focusedEntryId} />
+      )}
+      {activeTab === 'library' && (
+        <ScenarioLibraryTab scenarioId={scenarioId} />
+      )}
+    </Screen>
+  );
+};
+
+export default ScenarioTabs;

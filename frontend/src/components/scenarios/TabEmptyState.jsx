@@ -1,0 +1,22 @@
+//AUTO
+/** A scenario tab without records, with the button that creates the first one. */
+const TabEmptyState = ({entityType, title, message, actionLabel, onAction}) => {
+  const isOffline = useIsOffline();
+  return (
+    <ScreenScrollView>
+      <EmptyState
+        icon={recordIcons[entityType]}
+        title={title}
+        message={message}>
+        <Button
+          icon="plus"
+          label={actionLabel}
+          isDisabled={isOffline}
+          onPress={onAction}
+        />
+      </EmptyState>
+    </ScreenScrollView>
+  );
+};
+
+export default TabEmptyState;
