@@ -23,6 +23,7 @@ CELERY_TASK_ALWAYS_EAGER = not REDIS_URL
 # Every end-to-end test creates a profile from the same address.
 RATE_LIMITS["new_profiles"] = "100000/hour"
 RATE_LIMITS["address_drafts"] = "100000/day"
+RATE_LIMITS["server_drafts"] = "100000/day"
 
 if not env.str("DRAFT_GENERATOR_URL", default=""):
     DRAFT_GENERATOR_CLASS = "tests.fakes.FakeDraftGenerator"

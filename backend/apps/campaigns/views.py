@@ -8,7 +8,7 @@ from apps.campaigns.serializers import (
 )
 from apps.campaigns.services import reconcile_campaigns
 from apps.common.serializers import validate_data
-from apps.records.deletion import soft_delete_record
+from apps.records.deletion import soft_delete_records
 from apps.records.revisions import Revision
 from apps.records.views import RecordViewSet
 
@@ -24,9 +24,8 @@ class CampaignViewSet(RecordViewSet):
 
     def delete_record(self, revision: Revision, record: Campaign) -> None:
         query = validate_data(CampaignDeleteQuerySerializer, self.request.query_params)
-        adventures = Adventure.objects.filter_live(revision.profile).filter(campaign=record)
-        extra_records = adventures.only("id") if query["delete_adventures"] else ()
-        soft_delete_record(revision, record, extra_records)
+        cascade_to = Adventure if query["delete_adventures"] else None
+        soft_delete_records(revision, [record], cascade_to)
 
 
 class AdventureViewSet(RecordViewSet):

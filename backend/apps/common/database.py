@@ -16,3 +16,9 @@ def read_snapshot() -> Iterator[None]:
             with connection.cursor() as cursor:
                 cursor.execute("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY")
         yield
+
+
+def release_connection() -> None:
+    """Return the connection to the pool before slow work, unless a transaction is open."""
+    if not connection.in_atomic_block:
+        connection.close()

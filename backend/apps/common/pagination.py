@@ -17,7 +17,7 @@ class CursorPagination(pagination.CursorPagination):
     def paginate_queryset(self, *args: Any, **kwargs: Any) -> list[Any] | None:
         try:
             return super().paginate_queryset(*args, **kwargs)
-        except (NotFound, ValidationError) as error:
+        except (NotFound, ValidationError, ValueError) as error:
             raise ApiError("cursor is not a value that this server issued.") from error
 
     def get_paginated_response(self, data: Any) -> Response:

@@ -35,11 +35,8 @@ class JsonParser(BaseParser):
             check_body_size(parser_context["request"], self.max_body_bytes)
         return self.decode_body(stream.read())
 
-    def decode_body(self, body: bytes) -> dict[str, Any]:
+    def decode_body(self, body: bytes) -> Any:
         try:
-            data = orjson.loads(body)
+            return orjson.loads(body)
         except orjson.JSONDecodeError as error:
             raise ParseError(f"The request body is not valid JSON: {error}") from error
-        if not isinstance(data, dict):
-            raise ParseError("The request body must be a JSON object.")
-        return data

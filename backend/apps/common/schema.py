@@ -17,3 +17,11 @@ class ApiSchema(AutoSchema):
                 "content": {"application/json": {"schema": component.ref}},
             }
         return operation
+
+
+def require_record_fields(result: dict[str, Any], **kwargs: Any) -> dict[str, Any]:
+    """Document that a response has every field of a record, also those optional in a request."""
+    for name, component in result["components"]["schemas"].items():
+        if "updatedAt" in component.get("properties", {}) and not name.endswith("Request"):
+            component["required"] = list(component["properties"])
+    return result

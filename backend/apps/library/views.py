@@ -1,4 +1,3 @@
-
 from apps.library.models import LibraryItem
 from apps.library.serializers import LibraryItemSerializer
 from apps.records.views import RecordViewSet

@@ -1,9 +1,14 @@
 from django.db import transaction
+from django.db.models import QuerySet
 from rest_framework.authtoken.models import Token
 from rest_framework.exceptions import AuthenticationFailed
 
 from apps.profiles.models import Profile
 from apps.profiles.tokens import hash_token
+
+
+class ProfileDeletedError(AuthenticationFailed):
+    """The profile was deleted after the request had been authenticated."""
 
 
 @transaction.atomic
@@ -13,17 +18,23 @@ def create_profile(language: str, token: str) -> Profile:
     return profile
 
 
+def reload_profile(profile: Profile) -> Profile:
+    return _get_current_profile(Profile.objects.all(), profile)
+
+
 def lock_profile(profile: Profile) -> Profile:
     """Lock the row of `profile` until the transaction ends, and return its current state."""
-    try:
-        return Profile.objects.select_for_update().get(id=profile.id)
-    except Profile.DoesNotExist as error:
-        raise AuthenticationFailed(f"Profile {profile.id} has been deleted.") from error
+    return _get_current_profile(Profile.objects.select_for_update(), profile)
 
 
 @transaction.atomic
 def delete_profile(profile: Profile) -> None:
     """Hard-delete `profile` and every row that it owns, after any write in progress."""
-    locked_profile = Profile.objects.select_for_update().filter(id=profile.id).first()
-    if locked_profile:
-        locked_profile.delete()
+    lock_profile(profile).delete()
+
+
+def _get_current_profile(profiles: QuerySet[Profile], profile: Profile) -> Profile:
+    try:
+        return profiles.get(id=profile.id)
+    except Profile.DoesNotExist as error:
+        raise ProfileDeletedError(f"Profile {profile.id} has been deleted.") from error

@@ -1,15 +1,14 @@
 """Soft deletion. `apps.trash` restores and purges what this module deletes."""
 
-from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Sequence
 from typing import TypedDict
 from uuid import UUID
+
+from django.db.models import OuterRef, QuerySet, Subquery
 
 from apps.records.models import Deletion, Record
 from apps.records.references import Reference, get_incoming_references
 from apps.records.revisions import Revision
-
-IdsByModel = dict[type[Record], set[UUID]]
 
 
 class ClearedReference(TypedDict):
@@ -20,69 +19,90 @@ class ClearedReference(TypedDict):
     index: int
 
 
-def collect_dependant_ids(records: Iterable[Record]) -> IdsByModel:
-    """Return the ids of `records` and of the live records that depend on them, at any depth."""
-    collected_ids: IdsByModel = defaultdict(set)
-    for record in records:
-        collected_ids[type(record)].add(record.id)
+def soft_delete_records(
+    revision: Revision, records: Sequence[Record], cascade_to: type[Record] | None = None
+) -> None:
+    """Move each of `records`, which have one type, into its own trash entry with its dependants.
 
-    pending_models = list(collected_ids)
+    Records of the model `cascade_to` count as dependants even where their reference is optional.
+    """
+    if not records:
+        return
+    root_model = type(records[0])
+    deletions = _create_deletions(revision, records)
+
+    deleted_records: dict[type[Record], dict[UUID, Deletion]] = {}
+    pending_models = [root_model]
     while pending_models:
         model = pending_models.pop()
+        rows = model.objects.filter(deletion__in=list(deletions)).values_list("id", "deletion")
+        deleted_records[model] = {record_id: deletions[key] for record_id, key in rows}
         for reference in get_incoming_references(model):
-            if reference.is_parent:
-                dependants = reference.model.objects.filter(
-                    reference.build_filter(collected_ids[model]), deleted_at=None
-                )
-                collected_ids[reference.model].update(dependants.values_list("id", flat=True))
-                pending_models.append(reference.model)
-    return collected_ids
+            if reference.is_parent or reference.model is cascade_to:
+                dependants = reference.filter_referrers(deleted_records[model])
+                if move_to_parent_deletion(revision, reference, dependants.filter(deletion=None)):
+                    pending_models.append(reference.model)
 
-
-def soft_delete_record(
-    revision: Revision, record: Record, extra_records: Iterable[Record] = ()
-) -> None:
-    """Move `record`, `extra_records` and their dependants into one trash entry."""
-    deletion = Deletion.objects.create(
-        owner=revision.profile,
-        record_id=record.id,
-        entity_type=record.entity_type,
-        title=str(record),
-        deleted_at=revision.timestamp,
-    )
-    deleted_ids = collect_dependant_ids([record, *extra_records])
-    for model, record_ids in deleted_ids.items():
-        revision.set_deletion(model.objects.filter(id__in=record_ids), deletion)
-
-    for model, record_ids in deleted_ids.items():
+    for model, deletions_by_record_id in deleted_records.items():
         for reference in get_incoming_references(model):
             if not reference.is_parent:
-                _clear_references(revision, deletion, reference, record_ids)
-    if deletion.cleared_references:
-        deletion.save(update_fields=["cleared_references"])
+                _clear_references(revision, reference, deletions_by_record_id)
+    for deletion in deletions.values():
+        if deletion.cleared_references:
+            deletion.save(update_fields=["cleared_references"])
+
+
+def move_to_parent_deletion(
+    revision: Revision, reference: Reference, records: QuerySet[Record]
+) -> int:
+    """Move each of `records` into the trash entry of its deleted parent, and return their count."""
+    parent = reference.target_model.objects.filter(id=OuterRef(reference.field_name))
+    return revision.mark_deleted(records, Subquery(parent.values("deletion")))
+
+
+def _create_deletions(revision: Revision, records: Sequence[Record]) -> dict[int, Deletion]:
+    model = type(records[0])
+    deletions = Deletion.objects.bulk_create(
+        Deletion(
+            owner=revision.profile,
+            record_id=record.id,
+            entity_type=model.entity_type,
+            title=str(record),
+            deleted_at=revision.timestamp,
+        )
+        for record in records
+    )
+    own_deletion = Deletion.objects.filter(record_id=OuterRef("id"), entity_type=model.entity_type)
+    revision.mark_deleted(
+        model.objects.filter(id__in=[record.id for record in records]),
+        Subquery(own_deletion.values("id")),
+    )
+    return {deletion.id: deletion for deletion in deletions}
 
 
 def _clear_references(
-    revision: Revision, deletion: Deletion, reference: Reference, deleted_ids: set[UUID]
+    revision: Revision, reference: Reference, deletions_by_target_id: dict[UUID, Deletion]
 ) -> None:
-    # Records in other trash entries are included, so that none returns with a dangling id.
-    records = reference.model.objects.filter(
-        reference.build_filter(deleted_ids), owner=revision.profile
-    ).exclude(deletion=deletion)
+    # Records in earlier trash entries are included, so that none returns with a dangling id.
+    records = (
+        reference.filter_referrers(deletions_by_target_id)
+        .filter(owner=revision.profile)
+        .exclude(deletion__in=set(deletions_by_target_id.values()))
+    )
     for record in records:
-        target_ids = reference.get_ids(record)
-        deletion.cleared_references.extend(
-            ClearedReference(
-                entity_type=record.entity_type,
-                record_id=str(record.id),
-                field_name=reference.field_name,
-                target_id=str(target_id),
-                index=index,
-            )
-            for index, target_id in enumerate(target_ids)
-            if target_id in deleted_ids
-        )
-        reference.set_ids(
-            record, [target_id for target_id in target_ids if target_id not in deleted_ids]
-        )
+        remaining_ids = []
+        for index, target_id in enumerate(reference.get_ids(record)):
+            if deletion := deletions_by_target_id.get(target_id):
+                deletion.cleared_references.append(
+                    ClearedReference(
+                        entity_type=record.entity_type,
+                        record_id=str(record.id),
+                        field_name=reference.field_name,
+                        target_id=str(target_id),
+                        index=index,
+                    )
+                )
+            else:
+                remaining_ids.append(target_id)
+        reference.set_ids(record, remaining_ids)
     revision.save_records(records)

@@ -19,6 +19,11 @@ class Deletion(models.Model):
     # A list of `ClearedReference`, which a restore reapplies.
     cleared_references = models.JSONField(default=list)
 
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(name="deletion_unique", fields=["record_id", "entity_type"])
+        ]
+
 
 class PurgedRecord(models.Model):
     """The id of a purged record, kept for devices that have not synced its deletion yet."""
@@ -65,6 +70,15 @@ class Record(models.Model):
     class Meta:
         abstract = True
         indexes = [models.Index(fields=["owner", "revision", "id"], name="%(class)s_sync")]
+
+    def get_content_values(self) -> dict[str, Any]:
+        """Return the writable values that the record type adds to this base class."""
+        base_names = {field.name for field in Record._meta.fields}
+        return {
+            field.attname: getattr(self, field.attname)
+            for field in self._meta.fields
+            if field.name not in base_names and not field.generated
+        }
 
     def set_values(self, values: dict[str, Any]) -> None:
         for field_name, value in values.items():

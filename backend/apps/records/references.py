@@ -1,5 +1,6 @@
 """The references between record types, derived from the models."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from functools import cache
 from typing import Any
@@ -31,10 +32,10 @@ class Reference:
         value = target_ids if self.is_list else next(iter(target_ids), None)
         setattr(record, self.field_name, value)
 
-    def build_filter(self, target_ids: set[UUID]) -> models.Q:
-        """Return the condition for records that refer to any of `target_ids`."""
+    def filter_referrers(self, target_ids: Iterable[UUID]) -> models.QuerySet[Record]:
+        """Return the records, live or deleted, that refer to any of `target_ids`."""
         lookup = "overlap" if self.is_list else "in"
-        return models.Q(**{f"{self.field_name}__{lookup}": list(target_ids)})
+        return self.model.objects.filter(**{f"{self.field_name}__{lookup}": list(target_ids)})
 
 
 @cache
@@ -83,6 +84,14 @@ def get_unique_pair_fields(model: type[Record]) -> list[str]:
 
 def get_unique_pair(record: Record) -> dict[str, Any]:
     return {name: getattr(record, name) for name in get_unique_pair_fields(type(record))}
+
+
+def read_unique_pairs(records: models.QuerySet[Any]) -> dict[UUID, tuple[UUID | None, ...]]:
+    """Map the id of each record to its unique pair. The result is empty for a type without one."""
+    field_names = get_unique_pair_fields(records.model)
+    if not field_names:
+        return {}
+    return {row[0]: row[1:] for row in records.values_list("id", *field_names)}
 
 
 def read_scenario_ids(records: models.QuerySet[Any]) -> dict[UUID, UUID | None]:

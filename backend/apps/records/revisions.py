@@ -14,7 +14,7 @@ from apps.common.limits import MAX_PROFILE_RECORD_COUNT, MAX_PROFILE_TEXT_BYTES
 from apps.common.timestamps import get_current_timestamp
 from apps.profiles.models import Profile
 from apps.profiles.services import lock_profile
-from apps.records.models import Deletion, PurgedRecord, Record
+from apps.records.models import PurgedRecord, Record
 
 WRITE_BATCH_SIZE = 500
 TIMESTAMP_RESOLUTION = timedelta(milliseconds=1)
@@ -55,10 +55,11 @@ class Revision:
         for model, model_records in new_records.items():
             self._insert_rows(model, model_records)
 
-    def set_deletion(self, records: models.QuerySet[Record], deletion: Deletion | None) -> None:
-        """Move `records` into the trash entry `deletion`, or out of the trash with None."""
-        deleted_at = deletion.deleted_at if deletion else None
-        records.update(deletion=deletion, deleted_at=deleted_at, revision=self.number)
+    def mark_deleted(self, records: models.QuerySet[Record], deletion_id: models.Subquery) -> int:
+        return records.update(deletion=deletion_id, deleted_at=self.timestamp, revision=self.number)
+
+    def mark_restored(self, records: models.QuerySet[Record]) -> None:
+        records.update(deletion=None, deleted_at=None, revision=self.number)
 
     def purge_records(self, records: models.QuerySet[Record]) -> None:
         """Hard-delete the soft-deleted `records`, and keep their ids for sync."""

@@ -1,9 +1,7 @@
-
-from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from rest_framework import serializers
 
-from apps.common.fields import BoundedListField, TextField, TimestampField
+from apps.common.fields import TextField, TimestampField
 from apps.common.serializers import CamelCaseSerializer
 
 
@@ -21,7 +19,6 @@ class RecordSerializer(CamelCaseSerializer, serializers.ModelSerializer):
     serializer_field_mapping = {
         **serializers.ModelSerializer.serializer_field_mapping,
         models.TextField: TextField,
-        ArrayField: BoundedListField,
     }
 
     id = serializers.UUIDField(required=False)

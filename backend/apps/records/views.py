@@ -2,6 +2,7 @@ from typing import Any, ClassVar
 from uuid import UUID
 
 from django.db.models import QuerySet
+from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework import status
 from rest_framework.exceptions import ValidationError
 from rest_framework.request import Request
@@ -12,12 +13,16 @@ from apps.common.errors import ConflictError
 from apps.common.pagination import CursorPagination
 from apps.common.serializers import validate_data
 from apps.profiles.authentication import get_profile
-from apps.records.deletion import soft_delete_record
+from apps.records.deletion import soft_delete_records
 from apps.records.models import Record
 from apps.records.revisions import Revision, begin_revision
 from apps.records.validation import validate_references, validate_unique_pair
 
 
+@extend_schema_view(
+    list=extend_schema(description="List the caller's live records."),
+    retrieve=extend_schema(description="Return one live record of the caller."),
+)
 class RecordViewSet(ReadOnlyModelViewSet):
     """The routes of one record type, with ownership, conflict detection and soft deletion.
 
@@ -68,11 +73,11 @@ class RecordViewSet(ReadOnlyModelViewSet):
 
     def save_record(self, revision: Revision, record: Any) -> None:
         validate_references(revision.profile, record)
-        validate_unique_pair(revision.profile, record)
+        validate_unique_pair(record)
         revision.save_records([record])
 
     def delete_record(self, revision: Revision, record: Any) -> None:
-        soft_delete_record(revision, record)
+        soft_delete_records(revision, [record])
 
     def check_id_is_unused(self, record_id: UUID) -> None:
         stored_record = self.model.objects.filter(id=record_id).first()

@@ -1,4 +1,4 @@
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from django.db.models import Count
 from rest_framework.exceptions import ValidationError
@@ -7,11 +7,9 @@ from apps.common.errors import ApiError
 from apps.common.limits import MAX_ROLES_PER_SCENARIO
 from apps.library.models import LibraryItem, LibraryItemType
 from apps.profiles.models import Profile
-from apps.records.deletion import collect_dependant_ids, soft_delete_record
-from apps.records.models import Record
-from apps.records.references import get_references
-from apps.records.revisions import Revision, get_writable_fields
-from apps.scenarios.models import Faction, Relationship, Role, Scenario
+from apps.records.deletion import soft_delete_records
+from apps.records.revisions import Revision
+from apps.scenarios.models import Faction, Relationship, Role
 
 
 class RoleLimitError(ApiError):
@@ -54,45 +52,7 @@ def move_roles(revision: Revision, role_ids: list[UUID], faction_id: UUID | None
 
 def delete_roles(revision: Revision, role_ids: list[UUID]) -> None:
     """Give each role its own trash entry, so that it can be restored alone."""
-    for role in _load_roles(revision.profile, role_ids):
-        soft_delete_record(revision, role)
-
-
-def duplicate_scenario(revision: Revision, scenario: Scenario, copy_id: UUID, title: str) -> None:
-    """Copy `scenario` with its dependants and without player names. Library items are shared."""
-    original_ids = collect_dependant_ids([scenario])
-    copy_ids = {
-        (model, record_id): uuid4()
-        for model, record_ids in original_ids.items()
-        for record_id in record_ids
-    }
-    copy_ids[Scenario, scenario.id] = copy_id
-    overrides: dict[type[Record], dict[str, str]] = {
-        Scenario: {"title": title},
-        Role: {"player_name": ""},
-    }
-
-    for model, record_ids in original_ids.items():
-        originals = model.objects.filter(id__in=record_ids)
-        copies = [_copy_record(original, copy_ids) for original in originals]
-        for record_copy in copies:
-            record_copy.set_values(overrides.get(model, {}))
-        revision.save_records(copies)
-
-
-def _copy_record(original: Record, copy_ids: dict[tuple[type[Record], UUID], UUID]) -> Record:
-    model = type(original)
-    values = {
-        field.attname: getattr(original, field.attname) for field in get_writable_fields(model)
-    }
-    record_copy = model(**values | {"id": copy_ids[model, original.id], "text_bytes": 0})
-    for reference in get_references(model):
-        target_ids = [
-            copy_ids.get((reference.target_model, target_id), target_id)
-            for target_id in reference.get_ids(original)
-        ]
-        reference.set_ids(record_copy, target_ids)
-    return record_copy
+    soft_delete_records(revision, _load_roles(revision.profile, role_ids))
 
 
 def _load_roles(profile: Profile, role_ids: list[UUID]) -> list[Role]:

@@ -12,6 +12,7 @@ from apps.profiles.authentication import get_profile
 from apps.records.revisions import Revision, begin_revision
 from apps.records.views import RecordViewSet
 from apps.scenarios import models, serializers, services
+from apps.scenarios.duplication import duplicate_scenario
 
 
 class ScenarioViewSet(RecordViewSet):
@@ -29,7 +30,7 @@ class ScenarioViewSet(RecordViewSet):
         with begin_revision(get_profile(request)) as revision:
             scenario = self.get_object()
             self.check_id_is_unused(body["id"])
-            services.duplicate_scenario(revision, scenario, body["id"], body["title"])
+            duplicate_scenario(revision, scenario, body["id"], body["title"])
             scenario_copy = self.get_queryset().get(id=body["id"])
         return Response(self.get_serializer(scenario_copy).data, status=status.HTTP_201_CREATED)
 

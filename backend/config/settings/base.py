@@ -4,6 +4,7 @@ from pathlib import Path
 from typing import Any
 
 import environ
+from celery.schedules import crontab
 
 from config.settings.drafts import *
 
@@ -74,6 +75,10 @@ def build_cache_settings(redis_url: str) -> dict[str, Any]:
     }
 
 
+# A Markdown import has one part per note. Temporary files would exhaust the file descriptors.
+DATA_UPLOAD_MAX_NUMBER_FILES = 5_000
+FILE_UPLOAD_MAX_MEMORY_SIZE = 21 * 1024 * 1024
+
 # Changing this value expires every sync cursor. Change it after each database restore.
 SYNC_EPOCH: int = env.int("SYNC_EPOCH", default=1)
 
@@ -83,6 +88,7 @@ RATE_LIMITS: dict[str, str] = {
     "files": env.str("RATE_LIMIT_FILES", default="120/hour"),
     "new_profiles": env.str("RATE_LIMIT_NEW_PROFILES", default="300/hour"),
     "address_drafts": env.str("RATE_LIMIT_ADDRESS_DRAFTS", default="300/day"),
+    "server_drafts": env.str("RATE_LIMIT_SERVER_DRAFTS", default="5000/day"),
 }
 
 REST_FRAMEWORK = {
@@ -105,13 +111,25 @@ SPECTACULAR_SETTINGS = {
     "VERSION": "1.0.0",
     "OAS_VERSION": "3.1.0",
     "COMPONENT_SPLIT_REQUEST": True,
+    "POSTPROCESSING_HOOKS": [
+        "drf_spectacular.hooks.postprocess_schema_enums",
+        "apps.common.schema.require_record_fields",
+    ],
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
         "AdventureKind": "apps.campaigns.models.AdventureKind",
+        "DraftKind": "apps.ai_drafts.choices.DraftKind",
+        "DraftStatus": ["done", "failed"],
+        "DraftTone": "apps.ai_drafts.choices.DraftTone",
+        "EntityType": "apps.sync.record_types.ENTITY_TYPES",
         "LibraryItemType": "apps.library.models.LibraryItemType",
         "LinkTargetType": "apps.links.models.LinkTargetType",
     },
+}
+
+CELERY_BEAT_SCHEDULE = {
+    "purge-trash": {"task": "apps.trash.tasks.purge_trash", "schedule": crontab(minute="0")},
 }
 
 CORS_ALLOWED_ORIGINS = env.list("CORS_ALLOWED_ORIGINS", default=[])

@@ -60,4 +60,10 @@ class Migration(migrations.Migration):
                 ],
             },
         ),
+        migrations.AddConstraint(
+            model_name="deletion",
+            constraint=models.UniqueConstraint(
+                fields=("record_id", "entity_type"), name="deletion_unique"
+            ),
+        ),
     ]

@@ -1,0 +1,111 @@
+from typing import Any
+from uuid import UUID
+
+from django.conf import settings
+from django.db.models import Q, QuerySet
+from rest_framework import status
+
+from apps.common.database import read_snapshot
+from apps.common.errors import ApiError
+from apps.common.limits import MEGABYTE
+from apps.profiles.models import Profile
+from apps.profiles.services import reload_profile
+from apps.records.bulk_reads import serialize_records
+from apps.records.models import PurgedRecord, Record
+from apps.sync.cursors import SyncCursor
+from apps.sync.record_types import ENTITY_TYPES, RECORD_MODELS, RECORD_SERIALIZERS
+
+# A page is small enough for a phone to parse without blocking input.
+PAGE_ROW_COUNT = 1_000
+PAGE_TEXT_BYTES = 2 * MEGABYTE
+
+# PurgedRecord is last, so that a pass cannot miss a row that is purged while it runs.
+SYNCED_TABLES: list[type[Record | PurgedRecord]] = [*RECORD_MODELS, PurgedRecord]
+
+
+class CursorExpiredError(ApiError):
+    status_code = status.HTTP_410_GONE
+    default_code = "cursor_expired"
+
+
+class SyncPage:
+    """Collects the changes after `cursor` until the page is full, and advances the cursor."""
+
+    def __init__(self, profile: Profile, cursor: SyncCursor) -> None:
+        self.profile = profile
+        self.cursor = cursor
+        self.records: dict[str, list[dict[str, Any]]] = {key: [] for key in ENTITY_TYPES}
+        self.deleted_ids: dict[str, list[UUID]] = {key: [] for key in ENTITY_TYPES}
+        self._remaining_row_count = PAGE_ROW_COUNT
+        self._remaining_text_bytes = PAGE_TEXT_BYTES
+
+    @property
+    def has_next_page(self) -> bool:
+        return self.cursor.synced_revision < self.profile.revision
+
+    @property
+    def _is_full(self) -> bool:
+        return self._remaining_row_count <= 0 or self._remaining_text_bytes <= 0
+
+    def add_changes(self) -> None:
+        if self.cursor.synced_revision == self.cursor.target_revision:
+            self.cursor.target_revision = self.profile.revision
+
+        for table in SYNCED_TABLES[self.cursor.table_index :]:
+            rows = self._filter_pending_rows(table)
+            if issubclass(table, Record):
+                self._add_records(rows)
+            else:
+                self._add_purged_ids(rows)
+            if self._is_full:
+                return
+            self.cursor.advance_to_next_table()
+        self.cursor.finish_pass()
+
+    def _filter_pending_rows(self, table: type[Record | PurgedRecord]) -> QuerySet[Any]:
+        return table.objects.filter(
+            self._build_after_cursor_filter(),
+            owner=self.profile,
+            revision__gt=self.cursor.synced_revision,
+            revision__lte=self.cursor.target_revision,
+        ).order_by("revision", "id")
+
+    def _build_after_cursor_filter(self) -> Q:
+        revision, last_id = self.cursor.last_revision, self.cursor.last_id
+        return Q(revision__gt=revision) | Q(revision=revision, id__gt=last_id)
+
+    def _add_records(self, records: QuerySet[Record]) -> None:
+        model = records.model
+        rows = records.values_list("revision", "id", "deletion", "text_bytes")
+        rows = rows[: self._remaining_row_count]
+        for revision, record_id, deletion_id, text_bytes in rows:
+            if deletion_id:
+                self.deleted_ids[model.entity_type].append(record_id)
+            self._count_row(revision, record_id, 0 if deletion_id else text_bytes)
+            if self._is_full:
+                break
+        if rows:
+            live_records = records.filter(~self._build_after_cursor_filter(), deleted_at=None)
+            self.records[model.entity_type] = serialize_records(
+                RECORD_SERIALIZERS[model], live_records
+            )
+
+    def _add_purged_ids(self, purged_records: QuerySet[PurgedRecord]) -> None:
+        for purged_record in purged_records[: self._remaining_row_count]:
+            self.deleted_ids[purged_record.entity_type].append(purged_record.record_id)
+            self._count_row(purged_record.revision, purged_record.id, text_bytes=0)
+
+    def _count_row(self, revision: int, row_id: UUID, text_bytes: int) -> None:
+        self.cursor.last_revision, self.cursor.last_id = revision, row_id
+        self._remaining_row_count -= 1
+        self._remaining_text_bytes -= text_bytes
+
+
+@read_snapshot()
+def read_sync_page(profile: Profile, cursor: SyncCursor) -> SyncPage:
+    page = SyncPage(reload_profile(profile), cursor)
+    if cursor.epoch != settings.SYNC_EPOCH or cursor.target_revision > page.profile.revision:
+        raise CursorExpiredError("cursor predates a database restore. Sync without a cursor.")
+    if page.has_next_page:
+        page.add_changes()
+    return page
