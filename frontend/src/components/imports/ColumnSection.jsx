@@ -1,0 +1,59 @@
+import compact from 'lodash/compact';
+import {useTranslation} from 'react-i18next';
+import {
+  INITIAL_COLUMN_COUNT,
+  assignField,
+  isUnassignedColumn,
+  sortColumns,
+} from '../../utilities/imports/columnMapping';
+import {getColumnTitle} from '../../utilities/imports/importMessages';
+import LinkButton from '../common/LinkButton';
+import SectionHeader from '../common/SectionHeader';
+import ExpandableRowGroup from './ExpandableRowGroup';
+import MappingRow from './MappingRow';
+
+/** The columns of a spreadsheet. `onChange` receives the whole column mapping. */
+const ColumnSection = ({columns, fieldNames, onChange}) => {
+  const {t} = useTranslation();
+  const options = fieldNames.map(value => ({
+    value,
+    label: t(`imports.fields.${value}`),
+    description:
+      value === 'playerText' ? t('common.visibility.player') : undefined,
+  }));
+
+  const renderColumn = column => (
+    <MappingRow
+      key={column.index}
+      title={getColumnTitle(t, column)}
+      subtitle={column.sampleValue}
+      options={options}
+      selectedValues={compact([column.fieldName])}
+      onChange={fieldName =>
+        onChange(assignField(columns, other => other === column, fieldName))
+      }
+    />
+  );
+
+  return (
+    <>
+      <SectionHeader label={t('imports.columns')}>
+        {columns.some(isUnassignedColumn) && (
+          <LinkButton
+            label={t('imports.ignoreUnknown')}
+            onPress={() =>
+              onChange(assignField(columns, isUnassignedColumn, null))
+            }
+          />
+        )}
+      </SectionHeader>
+      <ExpandableRowGroup
+        items={sortColumns(columns)}
+        initialCount={INITIAL_COLUMN_COUNT}
+        renderRow={renderColumn}
+      />
+    </>
+  );
+};
+
+export default ColumnSection;

@@ -1,0 +1,39 @@
+import {useTranslation} from 'react-i18next';
+import Notice from '../common/Notice';
+import DirectorySection from './DirectorySection';
+
+/** The directory types of previewed notes, and what the conversion leaves out. */
+const MarkdownOptions = ({importFlow}) => {
+  const {t} = useTranslation();
+  const {request, report, updateRequest} = importFlow;
+  const omissions = Object.entries({
+    embed: report.omittedEmbedCount,
+    query: report.omittedQueryCount,
+    comment: report.omittedCommentCount,
+  })
+    .filter(([, count]) => count > 0)
+    .map(([kind, count]) => t(`imports.counts.${kind}`, {count}));
+
+  return (
+    <>
+      {omissions.length > 0 && (
+        <Notice
+          tone="neutral"
+          icon="circle-info"
+          message={t('imports.markdown.omitted', {
+            omissions: omissions.join(', '),
+          })}
+        />
+      )}
+      {report.directories.length > 0 && (
+        <DirectorySection
+          directories={report.directories}
+          typeMapping={request.typeMapping}
+          onChange={typeMapping => updateRequest({typeMapping})}
+        />
+      )}
+    </>
+  );
+};
+
+export default MarkdownOptions;

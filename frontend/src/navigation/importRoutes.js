@@ -1,0 +1,7 @@
+import MarkdownImportScreen from '../screens/imports/MarkdownImportScreen';
+import SpreadsheetImportScreen from '../screens/imports/SpreadsheetImportScreen';
+
+export default {
+  MarkdownImport: {component: MarkdownImportScreen},
+  SpreadsheetImport: {component: SpreadsheetImportScreen},
+};
