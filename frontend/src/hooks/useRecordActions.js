@@ -2,11 +2,11 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {showToast} from '../services/toastService';
-import {restoreRecord} from '../services/trashService';
 import {
   createRecord,
   deleteRecord,
   importDocument,
+  restoreRecords,
   runWrite,
   updateRecord,
 } from '../store/recordThunks';
@@ -22,40 +22,45 @@ const useRecordActions = () => {
   const showErrorToast = useErrorToast();
 
   return useMemo(() => {
-    const runThunk = async thunk => {
+    const runThunk = async (thunk, successToast) => {
       try {
-        return {isSuccess: true, result: await dispatch(thunk)};
+        const result = await dispatch(thunk);
+        if (successToast) {
+          showToast(successToast);
+        }
+        return {isSuccess: true, result};
       } catch (error) {
         showErrorToast(error);
         return {isSuccess: false};
       }
     };
 
-    const undoDeletion = async id => {
-      const outcome = await runThunk(runWrite(() => restoreRecord(id)));
-      if (outcome.isSuccess) {
-        showToast({message: t('trash.restored')});
-      }
-      return outcome;
-    };
+    const runRestore = ids =>
+      runThunk(restoreRecords(ids), {message: t('trash.restored')});
+
+    const runDeletion = (entityType, ids, params) =>
+      runThunk(
+        () =>
+          Promise.all(
+            ids.map(id => dispatch(deleteRecord(entityType, id, params))),
+          ),
+        {
+          message: t('trash.deleted'),
+          actionLabel: t('trash.undo'),
+          onAction: () => runRestore(ids),
+        },
+      );
 
     return {
       createRecord: (entityType, values) =>
         runThunk(createRecord(entityType, values)),
       updateRecord: (entityType, id, changes) =>
         runThunk(updateRecord(entityType, id, changes)),
-      deleteRecord: async (entityType, id, params) => {
-        const outcome = await runThunk(deleteRecord(entityType, id, params));
-        if (outcome.isSuccess) {
-          showToast({
-            message: t('trash.deleted'),
-            actionLabel: t('trash.undo'),
-            onAction: () => undoDeletion(id),
-          });
-        }
-        return outcome;
-      },
-      restoreRecord: undoDeletion,
+      deleteRecord: (entityType, id, params) =>
+        runDeletion(entityType, [id], params),
+      deleteRecords: runDeletion,
+      restoreRecord: id => runRestore([id]),
+      restoreRecords: runRestore,
       runWrite: sendRequest => runThunk(runWrite(sendRequest)),
       importDocument: exportDocument =>
         runThunk(importDocument(exportDocument)),

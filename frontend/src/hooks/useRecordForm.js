@@ -17,6 +17,7 @@ const CONTEXT_FIELDS = [
   'roleId',
   'sourceRoleId',
   'targetRoleId',
+  'targetNpcId',
   'linkTargetId',
 ];
 

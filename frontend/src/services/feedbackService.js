@@ -1,6 +1,6 @@
 import httpClient from './httpClient';
 
-/** @param {import('./apiSchema').Feedback} feedback */
+/** @param {import('./apiSchema').FeedbackRequest} feedback */
 export const postFeedback = async feedback => {
   await httpClient.post('/feedback', feedback);
 };

@@ -2,7 +2,7 @@ import httpClient from './httpClient';
 
 /**
  * @param {string} [pageUrl] The `next` address of the previous page.
- * @returns {Promise<import('./apiSchema').PaginatedDeletionList>}
+ * @returns {Promise<import('./apiSchema').PaginatedTrashEntryList>}
  */
 export const fetchTrashPage = async pageUrl => {
   // Only the cursor: behind a proxy, `pageUrl` can name another scheme or host.

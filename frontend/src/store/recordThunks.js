@@ -3,6 +3,7 @@ import {writeChanges} from '../services/cache/localCache';
 import {postImport} from '../services/exportService';
 import * as recordService from '../services/recordService';
 import retryRequest from '../services/retryRequest';
+import {restoreRecord} from '../services/trashService';
 import createId from '../utilities/createId';
 import {findConflictingFields, hasValues} from '../utilities/recordChanges';
 import {selectRecord} from './recordSelectors';
@@ -80,6 +81,7 @@ const putChanges = (entityType, {loadedRecord, currentRecord, changes}) => {
  * Applies `changes` to the newest version of a record and resolves to the
  * result. Rejects with `conflict` if the record was edited elsewhere since
  * `baseRecord`, which defaults to the store's copy when the write starts.
+ * `changes` can also be a function of that copy.
  */
 export const updateRecord =
   (entityType, id, changes, baseRecord) => (dispatch, getState) => {
@@ -92,7 +94,11 @@ export const updateRecord =
           status: 404,
         });
       }
-      const edit = {loadedRecord: baseRecord ?? storedRecord, changes};
+      const edit = {
+        loadedRecord: baseRecord ?? storedRecord,
+        changes:
+          typeof changes === 'function' ? changes(storedRecord) : changes,
+      };
       try {
         return await putChanges(entityType, {
           ...edit,
@@ -127,6 +133,14 @@ export const deleteRecord = (entityType, id, params) => dispatch => {
     }),
   );
 };
+
+/** Restores deleted records, each with the records that were deleted with it. */
+export const restoreRecords = ids =>
+  runWrite(async () => {
+    for (const id of ids) {
+      await restoreRecord(id);
+    }
+  });
 
 /** Resolves to `{createdCount, updatedCount, skippedCount}`. */
 export const importDocument = (exportDocument, onProgress) =>

@@ -36,7 +36,7 @@ export const getDifferenceExcerpt = (text, otherText) => {
   while (index < text.length && text[index] === otherText[index]) {
     index += 1;
   }
-  const startIndex = text.lastIndexOf(' ', index - EXCERPT_CONTEXT_LENGTH) + 1;
+  const startIndex = Math.max(0, index - EXCERPT_CONTEXT_LENGTH);
   const excerpt = truncate(text.slice(startIndex), {
     length: EXCERPT_LENGTH,
     omission: '…',

@@ -1,9 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {recordIcons} from '../../styles/tokens/icons';
+import {ITEM_TYPES} from '../../utilities/library/itemTypes';
 import useDialogs from '../useDialogs';
-
-const SPREADSHEET_IMPORT_TYPES = ['npc', 'location', 'readAloud', 'handout'];
 
 /** Returns `showImportMenu()`, which offers each kind of file to import. */
 const useImportMenu = () => {
@@ -15,7 +14,7 @@ const useImportMenu = () => {
     showActionSheet({
       title: t('settings.import.spreadsheetQuestion'),
       message: t('settings.import.scenarioHint'),
-      actions: SPREADSHEET_IMPORT_TYPES.map(importType => ({
+      actions: ITEM_TYPES.map(importType => ({
         label: t(`settings.import.types.${importType}`),
         icon: recordIcons[importType],
         onPress: () => navigation.navigate('SpreadsheetImport', {importType}),
