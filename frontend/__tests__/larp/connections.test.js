@@ -1,8 +1,8 @@
 import {
   buildConnections,
   buildRoleConnections,
-  getConnectionText,
   isOrganizerOnly,
+  summarizeConnection,
 } from '../../src/utilities/relationships/connections';
 import {buildNpcRelationship, buildRelationship} from './recordBuilders';
 
@@ -43,5 +43,14 @@ it.each([
 it('summarizes a connection without player text by its organizer notes', () => {
   const outgoing = {playerText: '', organizerNotes: 'Siblings.'};
 
-  expect(getConnectionText({outgoing})).toBe('Siblings.');
+  expect(summarizeConnection({outgoing}).text).toBe('Siblings.');
+});
+
+it('summarizes a connection without outgoing text by its incoming text', () => {
+  const incoming = {playerText: 'Your sister.'};
+
+  expect(summarizeConnection({incoming})).toEqual({
+    text: 'Your sister.',
+    isIncoming: true,
+  });
 });

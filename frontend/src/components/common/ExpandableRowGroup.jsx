@@ -1,4 +1,9 @@
-//AUTO
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import AppText from './AppText';
+import Button from './Button';
+import RowGroup from './RowGroup';
+
 const INITIAL_ROW_COUNT = 6;
 const ROW_COUNT_STEP = 30;
 

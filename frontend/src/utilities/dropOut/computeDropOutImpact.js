@@ -24,8 +24,7 @@ const listAffectedPlots = (roleId, plots, plotParts) => {
 
 /**
  * Lists what the loss of `roleId` affects: its plots (fewest remaining roles
- * first), its connections, and the roles whose players need a briefing (most
- * affected first).
+ * first) and the roles whose players need a briefing (most affected first).
  */
 const computeDropOutImpact = (
   roleId,
@@ -48,7 +47,6 @@ const computeDropOutImpact = (
     }));
   return {
     affectedPlots,
-    connections,
     affectedRoles: orderBy(
       affectedRoles,
       ['hasRelationship', 'sharedPlotCount'],

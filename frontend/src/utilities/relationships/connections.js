@@ -68,11 +68,12 @@ export const buildRoleConnections = (roleId, relationships) =>
 export const isOrganizerOnly = ({outgoing, incoming}) =>
   !hasText(outgoing?.playerText) && !hasText(incoming?.playerText);
 
-/** Returns the text that best summarizes the connection for its source. */
-export const getConnectionText = ({outgoing, incoming}) =>
-  [
-    outgoing?.playerText,
-    outgoing?.organizerNotes,
-    incoming?.playerText,
-    incoming?.organizerNotes,
-  ].find(hasText) ?? '';
+const getRelationshipText = relationship =>
+  [relationship?.playerText, relationship?.organizerNotes].find(hasText) ?? '';
+
+/** Returns the outgoing text of a connection, or else its incoming text. */
+export const summarizeConnection = ({outgoing, incoming}) => {
+  const outgoingText = getRelationshipText(outgoing);
+  const text = outgoingText || getRelationshipText(incoming);
+  return {text, isIncoming: text !== outgoingText};
+};

@@ -24,7 +24,7 @@ const createStatusGetter = (sortedOffsets, elapsedMinutes) => {
 };
 
 /**
- * Sorts schedule entries into list rows. `isGroupStart` marks the first of the
+ * Sorts schedule entries into list rows. `isGroupStart` and `isGroupEnd` enclose
  * entries that start together. `dayNumber` is set on the first row of each day,
  * unless the whole schedule lies on day 1.
  *
@@ -46,6 +46,7 @@ const buildScheduleRows = (entries, elapsedMinutes) => {
     entry,
     status: getStatus(offsets[index]),
     isGroupStart: offsets[index] !== offsets[index - 1],
+    isGroupEnd: offsets[index] !== offsets[index + 1],
     dayNumber:
       isMultiDay && dayNumbers[index] !== dayNumbers[index - 1]
         ? dayNumbers[index]

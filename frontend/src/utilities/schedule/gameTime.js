@@ -26,3 +26,9 @@ export const formatElapsedTime = elapsedMs => {
   const offsetMinutes = Math.floor(seconds / SECONDS_PER_MINUTE);
   return `${formatOffset(offsetMinutes)}:${padTwoDigits(seconds % SECONDS_PER_MINUTE)}`;
 };
+
+/** Parses two texts of up to 3 digits each, or returns null. Empty text is 0. */
+export const parseOffset = ({hours, minutes}) =>
+  [hours, minutes].every(text => /^\d{0,3}$/.test(text))
+    ? Number(hours) * MINUTES_PER_HOUR + Number(minutes)
+    : null;

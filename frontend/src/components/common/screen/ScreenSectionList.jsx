@@ -1,4 +1,9 @@
-//AUTO
+import {View} from 'react-native';
+import layout from '../../../styles/base/layout';
+import GroupedRow from '../GroupedRow';
+import SectionHeader from '../SectionHeader';
+import ScreenList from './ScreenList';
+
 const flattenSections = sections =>
   sections
     .filter(section => section.items.length > 0)

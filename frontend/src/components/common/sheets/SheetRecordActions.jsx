@@ -1,4 +1,9 @@
-//AUTO
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import useIsOffline from '../../../hooks/useIsOffline';
+import layout from '../../../styles/base/layout';
+import IconButton from '../IconButton';
+
 /** The delete and edit buttons in the header of a sheet. Both close the sheet. */
 const SheetRecordActions = ({onClose, onDelete, onEdit}) => {
   const {t} = useTranslation();

@@ -1,0 +1,6 @@
+import createThemedStyles from '../createThemedStyles';
+import {spacing} from '../tokens/spacing';
+
+export default createThemedStyles(() => ({
+  partText: {paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
+}));

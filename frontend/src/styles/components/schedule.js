@@ -1,0 +1,46 @@
+import {getSurfaceStyle} from '../base/surfaces';
+import createThemedStyles from '../createThemedStyles';
+import {radius, spacing} from '../tokens/spacing';
+
+export default createThemedStyles(colors => ({
+  clockCard: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+  },
+  clockControls: {flexDirection: 'row'},
+  row: {flexDirection: 'row', gap: spacing.xs},
+  timeColumn: {minWidth: 46, paddingTop: spacing.md},
+  entry: {
+    ...getSurfaceStyle(colors, 0),
+    flex: 1,
+    gap: 2,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 0,
+  },
+  firstEntry: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  lastEntry: {
+    marginBottom: spacing.md,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+  currentEntry: {
+    backgroundColor: colors.accentContainer,
+    borderColor: colors.primary,
+  },
+  // Keeps the width of the time, so that a group stays aligned at large text sizes.
+  repeatedTime: {opacity: 0},
+  avatars: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
+  },
+}));
