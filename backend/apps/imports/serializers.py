@@ -9,6 +9,8 @@ from apps.imports.errors import SkipCode
 from apps.imports.notes.record_types import NOTE_RECORD_TYPES
 from apps.imports.spreadsheets.schemas import SCHEMAS
 
+SKIP_CODES = [code.value for code in SkipCode]
+
 
 @extend_schema_field(str)
 class JsonFormField(serializers.Field):
@@ -62,7 +64,7 @@ class MarkdownImportSerializer(CamelCaseSerializer):
 class ChangedFieldSerializer(CamelCaseSerializer):
     """A field that changes in `recordCount` existing records."""
 
-    field_name = serializers.CharField()
+    field_name: Any = serializers.CharField()
     record_count = serializers.IntegerField()
     sample_names = serializers.ListField(child=serializers.CharField())
 
@@ -77,9 +79,9 @@ class ImportSummarySerializer(CamelCaseSerializer):
 class SkippedEntrySerializer(CamelCaseSerializer):
     """A row or file that was not imported. `name` and `fieldName` are empty unless they apply."""
 
-    code = serializers.ChoiceField([code.value for code in SkipCode])
+    code = serializers.ChoiceField(SKIP_CODES)
     name = serializers.CharField()
-    field_name = serializers.CharField()
+    field_name: Any = serializers.CharField()
 
 
 class SkippedRowSerializer(SkippedEntrySerializer):
@@ -102,7 +104,7 @@ class SpreadsheetColumnSerializer(CamelCaseSerializer):
 
     header = serializers.CharField()
     sample_value = serializers.CharField()
-    field_name = serializers.CharField(allow_null=True)
+    field_name: Any = serializers.CharField(allow_null=True)
     is_unknown = serializers.BooleanField()
     filter_options = FilterOptionSerializer(many=True)
 

@@ -69,7 +69,8 @@ def convert_lines(text: str, log: ConversionLog) -> str:
     for source_line in text.split("\n"):
         line = convert_inline_syntax(source_line, log).rstrip()
         is_query_row = INLINE_QUERY.search(source_line) and is_label_row(line)
-        if line and not is_query_row:
+        is_emptied = source_line.strip() and not line
+        if not (is_emptied or is_query_row):
             lines.append(line)
     return "\n".join(remove_empty_tables(lines))
 

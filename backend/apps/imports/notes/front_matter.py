@@ -1,9 +1,12 @@
 """Reads the YAML front matter of a note, with every value as the text that was written."""
 
+from typing import Any
+
 import frontmatter
 import yaml
 from frontmatter.default_handlers import YAMLHandler
 
+from apps.common.limits import MAX_TEXT_LENGTH
 from apps.imports.errors import SkipCode, SkippedEntryError
 from apps.imports.text import normalize_text
 
@@ -13,14 +16,16 @@ Properties = dict[str, list[str]]
 class AliasFreeLoader(yaml.BaseLoader):
     """Rejects YAML aliases, with which a few lines expand to gigabytes."""
 
-    def compose_node(self, parent: yaml.Node | None, index: int) -> yaml.Node | None:
+    def compose_node(self, parent: yaml.Node | None, index: yaml.Node | int | None) -> yaml.Node:
         if self.check_event(yaml.AliasEvent):
             raise yaml.YAMLError("front matter contains an alias")
         return super().compose_node(parent, index)
 
 
 class PropertiesHandler(YAMLHandler):
-    def load(self, fm: str, **kwargs: object) -> object:
+    def load(self, fm: str, **kwargs: object) -> Any:
+        if len(fm) > MAX_TEXT_LENGTH:
+            raise SkippedEntryError(SkipCode.TOO_LONG, field_name="body")
         document = yaml.load(fm, Loader=AliasFreeLoader)
         # frontmatter.parse would discard such text without an error.
         if document and not isinstance(document, dict):

@@ -7,7 +7,7 @@ from pathlib import PurePosixPath
 from django.utils.text import capfirst
 
 from apps.imports.errors import SkipCode, SkippedEntryError, UnreadableFileError
-from apps.imports.limits import MAX_NOTE_BYTES
+from apps.imports.limits import MAX_NOTE_BYTES, MAX_NOTE_LINE_COUNT
 from apps.imports.notes.block_syntax import convert_markdown
 from apps.imports.notes.files import SourceFile, is_note
 from apps.imports.notes.front_matter import Properties, parse_front_matter
@@ -77,10 +77,11 @@ def parse_note(source_file: SourceFile) -> Note:
 def decode_note(source_file: SourceFile) -> str:
     if not is_note(source_file.path):
         raise SkippedEntryError(SkipCode.ATTACHMENT)
-    if len(source_file.content) > MAX_NOTE_BYTES:
+    content = source_file.content
+    if len(content) > MAX_NOTE_BYTES or len(content.splitlines()) > MAX_NOTE_LINE_COUNT:
         raise SkippedEntryError(SkipCode.TOO_LONG, field_name="body")
     try:
-        return decode_text(source_file.content)
+        return decode_text(content)
     except UnreadableFileError as error:
         raise SkippedEntryError(SkipCode.UNREADABLE_NOTE) from error
 

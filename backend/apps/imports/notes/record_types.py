@@ -1,5 +1,6 @@
 """Proposes the record type of a note from its directory, tags and front matter."""
 
+import re
 from collections import Counter
 from collections.abc import Iterable, Sequence
 
@@ -10,6 +11,7 @@ from apps.library.models import LibraryItemType
 ADVENTURE_TYPE = "adventure"
 NOTE_RECORD_TYPES = [ADVENTURE_TYPE, *LibraryItemType.values]
 DEFAULT_TYPE = "handout"
+INLINE_TAG = re.compile(r"(?<!\S)#([\w/-]+)")
 
 # A singular keyword must be the whole name: the directory "Port City" may hold its inhabitants.
 # Where several types match, the first one wins.
@@ -70,11 +72,12 @@ def propose_types(notes: Sequence[Note]) -> list[str]:
 
 
 def detect_type(note: Note) -> str | None:
+    tags = note.tags + INLINE_TAG.findall(note.markdown)
     parent_names = [[name] for name in reversed(note.path.parent.parts)]
     hints_by_priority = [
         note.get_property_values(TYPE_KEYS),
         *parent_names[:1],
-        [segment for tag in note.tags for segment in tag.split("/")],
+        [segment for tag in tags for segment in tag.split("/")],
         *parent_names[1:],
     ]
     return next(filter(None, map(match_type, hints_by_priority)), None)

@@ -5,7 +5,7 @@ import re
 from itertools import zip_longest
 
 from openpyxl import Workbook
-from openpyxl.cell import Cell
+from openpyxl.cell import Cell, WriteOnlyCell
 from openpyxl.styles import Alignment, Font
 from openpyxl.styles.numbers import FORMAT_TEXT
 from openpyxl.worksheet.worksheet import Worksheet
@@ -19,8 +19,8 @@ from apps.scenarios.models import Faction, Role, Scenario
 # The name, the factions, then ROLE_TEXT_ATTRIBUTES.
 HEADERS_BY_LANGUAGE = {
     "en": "Name,Faction,Player,Brief,Goals,Secrets,Player text,Organizer notes",
-    "de": "Name,Fraktion,Gespielt von,Kurzbeschreibung,Ziele,Geheimnisse,Spielertext,Orga-Notizen",
-    "es": "Nombre,Facción,Jugador,Resumen,Objetivos,Secretos,Texto del jugador,Notas",
+    "de": "Name,Fraktion,Gespielt von,Kurzbeschreibung,Ziele,Geheimnisse,Rollentext,Orga-Notizen",
+    "es": "Nombre,Facción,Intérprete,Resumen,Objetivos,Secretos,Texto de la ficha,Notas",
 }
 COLUMN_WIDTH = 36
 CELL_ALIGNMENT = Alignment(vertical="top", wrap_text=True)
@@ -81,7 +81,7 @@ def split_text(text: str) -> list[str]:
 
 
 def create_text_cell(worksheet: Worksheet, text: str) -> Cell:
-    cell = Cell(worksheet, value=text)
+    cell = WriteOnlyCell(worksheet, text)
     # openpyxl types a value such as "=Win the vote" as a formula.
     cell.data_type = "s"
     cell.number_format = FORMAT_TEXT

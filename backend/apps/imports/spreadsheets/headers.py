@@ -46,12 +46,12 @@ TEXT = parse_header_keys("text", "texto")
 PLAYER_TEXT = parse_header_keys(
     "player text, player-facing text, character sheet",
     "Spielertext, Text für Spielende, Rollentext, Charakterbogen",
-    "texto del jugador, texto para el jugador, ficha de personaje",
+    "texto de la ficha, texto del jugador, texto para el jugador, ficha de personaje",
 )
 PLAYER_NAME = parse_header_keys(
     "player name, player, played by",
     "Spielername, Spieler, Spielerin, Gespielt von",
-    "nombre del jugador, jugador, jugadora",
+    "nombre del jugador, jugador, jugadora, intérprete",
 )
 NOTES = parse_header_keys(
     "notes, note, organizer notes, organiser notes, gm notes",

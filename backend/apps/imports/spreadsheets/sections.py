@@ -11,7 +11,7 @@ from apps.imports.text import join_paragraphs
 LABEL = re.compile(r"\*\*[^\n]+?:\*\*")
 SECTION_BOUNDARY = re.compile(rf"\n\n(?={LABEL.pattern})")
 # The label with the rest of its line or, where the line ends there, with the paragraph below.
-LABELLED_VALUE = re.compile(rf"{LABEL.pattern}(?: .*|(?:\n.+)*)")
+LABELLED_VALUE = re.compile(rf"(?P<label>{LABEL.pattern})(?: .*|(?:\n.+)*)")
 
 
 def compose_text(labelled_cells: list[tuple[str, str]]) -> str:
@@ -58,7 +58,10 @@ def merge_section(stored_section: str, imported_section: str) -> str:
     if not stored_value:
         return imported_section
     later_paragraphs = stored_section[stored_value.end() :].strip().split("\n\n")
-    retained_paragraphs = [text for text in later_paragraphs if text not in imported_section]
+    imported_paragraphs = set(
+        imported_section.removeprefix(stored_value["label"]).strip().split("\n\n")
+    )
+    retained_paragraphs = [text for text in later_paragraphs if text not in imported_paragraphs]
     return join_paragraphs([imported_section, *retained_paragraphs])
 
 

@@ -54,12 +54,12 @@ def read_nonempty_rows(content: bytes) -> Iterator[Row]:
     scanned_cell_count = 0
     for row_number, cells in enumerate(read_rows(content), start=1):
         scanned_cell_count += max(len(cells), 1)
+        if scanned_cell_count > MAX_SCANNED_CELL_COUNT:
+            raise LimitExceededError("too_many_rows", "row count with empty rows", MAX_ROW_COUNT)
         while cells and not cells[-1].strip():
             cells.pop()
         if len(cells) > MAX_COLUMN_COUNT:
             raise LimitExceededError("too_many_columns", "column count", MAX_COLUMN_COUNT)
-        if scanned_cell_count > MAX_SCANNED_CELL_COUNT:
-            raise LimitExceededError("too_many_rows", "row count with empty rows", MAX_ROW_COUNT)
         if cells and not CODE_FENCE.fullmatch(cells[0]):
             yield Row(row_number, cells)
 
