@@ -50,6 +50,7 @@ module.exports = [
   ...reactNativeConfig,
   {
     files: ['**/*.{js,jsx}'],
+    languageOptions: {globals: {performance: 'readonly', Response: 'readonly'}},
     plugins: {import: importPlugin},
     settings: {
       'import/extensions': ['.js', '.jsx'],
