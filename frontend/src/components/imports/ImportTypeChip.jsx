@@ -10,7 +10,7 @@ const SCENARIO_TYPE_ICONS = {
   relationship: recordIcons.relationships,
   plot: recordIcons.plots,
 };
-const LIBRARY_TYPE_ICONS = pick(recordIcons, LIBRARY_ITEM_TYPES);
+const LIBRARY_TYPE_ICONS = pick(recordIcons, ITEM_TYPES);
 
 /** Chooses what the rows of a spreadsheet become. */
 const ImportTypeChip = ({request, onChange}) => {
