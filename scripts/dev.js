@@ -3,6 +3,7 @@ const {once} = require('node:events');
 const net = require('node:net');
 const path = require('node:path');
 const {concurrently} = require('concurrently');
+const waitOn = require('wait-on');
 const {token: demoToken} = require('../frontend/dev/demoSession.json');
 const {
   BACKEND_DIRECTORY,
@@ -17,6 +18,7 @@ const FRONTEND_DIRECTORY = path.resolve(__dirname, '../frontend');
 const API_PORT = 8000;
 const PREVIEW_PORT = 8080;
 const METRO_PORT = 8081;
+const PORTS = [API_PORT, PREVIEW_PORT, METRO_PORT];
 const API_URL = `http://localhost:${API_PORT}`;
 
 const METRO = {
@@ -41,8 +43,7 @@ const DJANGO = {
 const WORKER = {
   ...DJANGO,
   name: 'worker',
-  command:
-    '.venv/bin/celery --app config worker --concurrency 4 --loglevel WARNING',
+  command: '.venv/bin/celery --quiet --app config worker --concurrency 4',
 };
 
 const {DRAFT_GENERATOR_MODEL, DRAFT_GENERATOR_URL, REDIS_URL} = process.env;
@@ -74,7 +75,7 @@ const printSummary = () => {
       ? `model ${DRAFT_GENERATOR_MODEL} at ${DRAFT_GENERATOR_URL}`
       : 'canned examples (for a real model, see docs/ai-generator.md)';
   console.log(`
-Plotlantern is starting. Ctrl-C stops it.
+Plotlantern is running. Ctrl-C stops it.
 
   Browser preview     http://localhost:${PREVIEW_PORT} (the first load builds the bundle)
   With demo content   http://localhost:${PREVIEW_PORT}/?demo
@@ -86,16 +87,20 @@ Plotlantern is starting. Ctrl-C stops it.
 };
 
 const startProcesses = async () => {
-  await Promise.all([API_PORT, PREVIEW_PORT, METRO_PORT].map(checkPortIsFree));
+  await Promise.all(PORTS.map(checkPortIsFree));
   const serverCommands = isFake ? [FAKE] : prepareBackendCommands();
-  printSummary();
   const {result} = concurrently([...serverCommands, METRO, PREVIEW], {
     cwd: FRONTEND_DIRECTORY,
     killOthersOn: ['failure', 'success'],
     prefixColors: ['auto'],
   });
   // concurrently has already reported which command failed.
-  result.catch(() => process.exit(1));
+  result.then(
+    () => process.exit(0),
+    () => process.exit(1),
+  );
+  await waitOn({resources: PORTS.map(port => `tcp:${port}`)});
+  printSummary();
 };
 
 startProcesses();

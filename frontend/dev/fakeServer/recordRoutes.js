@@ -64,7 +64,8 @@ const createRoutes = entityType => {
           {currentRecord},
         );
       }
-      table.updateRecord(id, validateRecord(table, entityType, body));
+      const values = {...currentRecord, ...body};
+      table.updateRecord(id, validateRecord(table, entityType, values));
       applyOrderingRule(table, entityType, getRecord(table, id));
       return {status: 200, body: getRecord(table, id)};
     },

@@ -100,6 +100,17 @@ test('PUT with a stale updatedAt returns 409 with the stored record', async ({
   });
 });
 
+test('PUT keeps the stored value of an omitted field', async ({api}) => {
+  const {id, updatedAt} = await api.post('/scenarios', {
+    title: 'Border Feud',
+    playerCount: 12,
+  });
+
+  expect(
+    await api.put(`/scenarios/${id}`, {title: 'Truce', updatedAt}),
+  ).toMatchObject({title: 'Truce', playerCount: 12});
+});
+
 test('a list is filtered by a query parameter', async ({api}) => {
   const npc = await api.post('/library-items', {type: 'npc', title: 'Marta'});
   await api.post('/library-items', {type: 'location', title: 'The Mill'});

@@ -45,8 +45,7 @@ const WEB_SERVERS = [
   },
   {
     name: 'Celery',
-    command:
-      '.venv/bin/celery --app config worker --concurrency 4 --loglevel WARNING',
+    command: '.venv/bin/celery --quiet --app config worker --concurrency 4',
     cwd: BACKEND_DIRECTORY,
     env: BACKEND_ENV,
   },
