@@ -18,7 +18,12 @@ const SceneEditor = ({sceneArray, headerAction}) => {
 
   return (
     <View style={layout.stack}>
-      <SectionHeader label={t('adventures.sceneCount', {count: scenes.length})}>
+      <SectionHeader
+        label={
+          selectedScene
+            ? t('adventures.sceneCount', {count: scenes.length})
+            : t('adventures.scenes')
+        }>
         {headerAction}
       </SectionHeader>
       {errorMessage && (

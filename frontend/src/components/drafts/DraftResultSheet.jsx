@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import useIsOffline from '../../hooks/useIsOffline';
 import layout from '../../styles/base/layout';
 import Button from '../common/Button';
@@ -11,6 +12,7 @@ import DraftNotice from './DraftNotice';
 const DraftResultSheet = ({draftResult, onTryAgain, ...sheetProps}) => {
   const {t} = useTranslation();
   const isOffline = useIsOffline();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const {errorMessage, isSaving, canReplace} = draftResult;
 
   const footer = (
@@ -22,24 +24,27 @@ const DraftResultSheet = ({draftResult, onTryAgain, ...sheetProps}) => {
         isDisabled={isOffline}
         onPress={draftResult.saveAsNew}
       />
-      <View style={layout.wrapRow}>
-        {canReplace && (
+      {/* Above the keyboard, the fields need the height of this row. */}
+      {!isKeyboardVisible && (
+        <View style={layout.wrapRow}>
+          {canReplace && (
+            <Button
+              variant="secondary"
+              label={t('drafts.replaceFields')}
+              isDisabled={isOffline || isSaving}
+              onPress={draftResult.replaceFields}
+              style={layout.grow}
+            />
+          )}
           <Button
-            variant="secondary"
-            label={t('drafts.replaceFields')}
-            isDisabled={isOffline || isSaving}
-            onPress={draftResult.replaceFields}
+            variant="text"
+            label={t('drafts.discard')}
+            isDisabled={isSaving}
+            onPress={draftResult.discardDraft}
             style={layout.grow}
           />
-        )}
-        <Button
-          variant="text"
-          label={t('drafts.discard')}
-          isDisabled={isSaving}
-          onPress={draftResult.discardDraft}
-          style={layout.grow}
-        />
-      </View>
+        </View>
+      )}
     </>
   );
 

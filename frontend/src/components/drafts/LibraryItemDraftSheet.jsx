@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 import useDraftResult from '../../hooks/drafts/useDraftResult';
 import {shouldLinkToSource} from '../../utilities/drafts/draftSource';
 import {MAX_TITLE_LENGTH} from '../../utilities/limits';
-import TagsField from '../common/forms/TagsField';
 import TextField from '../common/forms/TextField';
 import Notice from '../common/Notice';
+import ItemTagsField from '../library/ItemTagsField';
 import DraftResultSheet from './DraftResultSheet';
 
 const LibraryItemDraftSheet = ({draft, source, onFinished, ...sheetProps}) => {
@@ -14,6 +14,13 @@ const LibraryItemDraftSheet = ({draft, source, onFinished, ...sheetProps}) => {
 
   return (
     <DraftResultSheet draftResult={draftResult} {...sheetProps}>
+      {shouldLinkToSource(source, draft.kind) && (
+        <Notice
+          tone="neutral"
+          icon="link"
+          message={t('drafts.linkNote', {title: source.record.title})}
+        />
+      )}
       <TextField
         control={control}
         name="title"
@@ -27,19 +34,11 @@ const LibraryItemDraftSheet = ({draft, source, onFinished, ...sheetProps}) => {
         label={t('drafts.fields.description')}
         multiline
       />
-      <TagsField
+      <ItemTagsField
         control={control}
         name="tags"
         label={t('drafts.fields.tags')}
-        placeholder={t('drafts.addTag')}
       />
-      {shouldLinkToSource(source, draft.kind) && (
-        <Notice
-          tone="neutral"
-          icon="link"
-          message={t('drafts.linkNote', {title: source.record.title})}
-        />
-      )}
     </DraftResultSheet>
   );
 };

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {showToast} from '../../services/toastService';
 import {replaceWithDraft, saveDraftAsNew} from '../../store/draftThunks';
@@ -36,6 +37,7 @@ const useDraftResult = ({draft, source, onFinished}) => {
   const createSubmitHandler = saveValues =>
     form.handleSubmit(
       async values => {
+        Keyboard.dismiss();
         setErrorMessage(null);
         try {
           await saveValues(values);

@@ -1,0 +1,142 @@
+import {screen} from '@testing-library/react-native';
+import {
+  buildAdventure,
+  buildLibraryItem,
+  buildLink,
+} from '../support/recordBuilders';
+import renderApp from '../support/renderApp';
+import {pressButton} from '../support/userActions';
+
+const adventure = buildAdventure({
+  scenes: [
+    {title: 'Ferry', body: '> A bell tolls.\n\nThe fare is 2d6+3 silver.'},
+    {title: 'Mill', body: 'The door is barred.'},
+    {title: '', body: ''},
+  ],
+});
+const npc = buildLibraryItem({title: 'Mara Voss', body: 'Counts who returns.'});
+const records = {
+  adventures: [adventure],
+  libraryItems: [npc],
+  links: [buildLink({itemId: npc.id, targetId: adventure.id})],
+};
+const DETAIL_ROUTE = {
+  name: 'AdventureDetail',
+  params: {adventureId: adventure.id},
+};
+
+const getRunRoute = sceneIndex => ({
+  name: 'RunMode',
+  params: {adventureId: adventure.id, sceneIndex},
+});
+const renderRunMode = (sceneIndex = 0) =>
+  renderApp({records, routes: [getRunRoute(sceneIndex)]});
+
+describe('scene navigation', () => {
+  it('opens the scene that was tapped on the detail screen', async () => {
+    await renderApp({records, routes: [DETAIL_ROUTE]});
+
+    await pressButton(/Mill/);
+
+    expect(screen.getByText('Scene 2 of 3')).toBeOnTheScreen();
+  });
+
+  it('jumps to a scene from the scene list', async () => {
+    await renderRunMode();
+
+    await pressButton('Scenes');
+    await pressButton(/Scene 3/);
+
+    expect(
+      await screen.findByText('This scene has no text yet.'),
+    ).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Previous scene', 0],
+    ['Next scene', 2],
+  ])('disables "%s" at scene index %i', async (name, sceneIndex) => {
+    await renderRunMode(sceneIndex);
+
+    expect(screen.getByRole('button', {name})).toBeDisabled();
+  });
+
+  it('shows the last scene when the current one is deleted elsewhere', async () => {
+    const {server, returnToForeground} = await renderRunMode(2);
+
+    server.updateRecord(adventure.id, {scenes: adventure.scenes.slice(0, 2)});
+    await returnToForeground();
+
+    expect(screen.getByText('Scene 2 of 2')).toBeOnTheScreen();
+  });
+});
+
+describe('stored position', () => {
+  it('resumes at the same scene after a restart', async () => {
+    const {restartApp} = await renderRunMode();
+    await pressButton('Next scene');
+
+    await restartApp({routes: [DETAIL_ROUTE]});
+    await pressButton('Resume');
+
+    expect(screen.getByText('Scene 2 of 3')).toBeOnTheScreen();
+  });
+
+  it('is unchanged by a second run mode screen that was closed again', async () => {
+    await renderApp({
+      records,
+      routes: [DETAIL_ROUTE, getRunRoute(1), getRunRoute(2)],
+    });
+
+    await pressButton('Close');
+    await pressButton('Close');
+    await pressButton('Resume');
+
+    expect(screen.getByText('Scene 2 of 3')).toBeOnTheScreen();
+  });
+});
+
+describe('at the table', () => {
+  afterEach(() => jest.spyOn(Math, 'random').mockRestore());
+
+  it('keeps the display awake until it is closed', async () => {
+    const {deviceServices} = await renderRunMode();
+    expect(deviceServices.activateKeepAwake).toHaveBeenCalledTimes(1);
+
+    await pressButton('Close');
+
+    expect(deviceServices.deactivateKeepAwake).toHaveBeenCalledTimes(1);
+  });
+
+  it('previews a linked item with one tap while offline', async () => {
+    const {goOffline} = await renderRunMode();
+    await goOffline();
+
+    await pressButton('Mara Voss');
+
+    expect(await screen.findByText('Counts who returns.')).toBeOnTheScreen();
+  });
+
+  it('rolls a notation in the scene text', async () => {
+    await renderRunMode();
+    jest.spyOn(Math, 'random').mockReturnValue(0.5);
+
+    await pressButton('Roll 2d6+3');
+
+    expect(
+      await screen.findByText('Rolled 11 · 2d6+3: [4, 4] + 3'),
+    ).toBeOnTheScreen();
+  });
+
+  it('rolls the count and modifier that are set in the dice sheet', async () => {
+    await renderRunMode();
+    jest.spyOn(Math, 'random').mockReturnValue(0.5);
+
+    await pressButton('Dice');
+    await pressButton('Increase: Number of dice');
+    await pressButton('Decrease: Modifier');
+    await pressButton('Roll 2d20-1');
+
+    expect(screen.getByText('21')).toBeOnTheScreen();
+  });
+});
