@@ -1,37 +1,30 @@
-export const buildRole = (id, values) => ({
-  id,
-  name: id,
-  factionId: null,
-  additionalFactionIds: [],
-  playerName: '',
-  brief: '',
-  goals: '',
-  secrets: '',
-  playerText: '',
-  organizerNotes: '',
-  ...values,
-});
+import * as builders from '../support/recordBuilders';
 
-export const buildRelationship = (sourceRoleId, targetRoleId, values) => ({
-  id: `${sourceRoleId}-${targetRoleId}`,
-  sourceRoleId,
-  targetRoleId,
-  targetNpcId: null,
-  playerText: '',
-  organizerNotes: '',
-  ...values,
-});
+// These builders give readable ids, for the tests of pure functions.
+
+export const buildRole = (id, values) =>
+  builders.buildRole({id, name: id, ...values});
+
+export const buildRelationship = (sourceRoleId, targetRoleId, values) =>
+  builders.buildRelationship({
+    id: `${sourceRoleId}-${targetRoleId}`,
+    sourceRoleId,
+    targetRoleId,
+    ...values,
+  });
 
 export const buildNpcRelationship = (sourceRoleId, targetNpcId, values) =>
-  buildRelationship(sourceRoleId, targetNpcId, {
-    targetRoleId: null,
+  builders.buildRelationship({
+    id: `${sourceRoleId}-${targetNpcId}`,
+    sourceRoleId,
     targetNpcId,
     ...values,
   });
 
-export const buildPlotPart = (plotId, roleId, playerText = '') => ({
-  id: `${plotId}-${roleId}`,
-  plotId,
-  roleId,
-  playerText,
-});
+export const buildPlotPart = (plotId, roleId, playerText = '') =>
+  builders.buildPlotPart({
+    id: `${plotId}-${roleId}`,
+    plotId,
+    roleId,
+    playerText,
+  });

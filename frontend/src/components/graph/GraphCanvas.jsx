@@ -3,12 +3,14 @@ import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import Svg from 'react-native-svg';
+import useClusterAppearance from '../../hooks/graph/useClusterAppearance';
 import useStyles from '../../hooks/useStyles';
 import layout from '../../styles/base/layout';
 import graphStyles from '../../styles/components/graph';
 import getRecordTitle from '../../utilities/getRecordTitle';
 import findNodeAt from '../../utilities/graph/findNodeAt';
 import placeNeighbours from '../../utilities/graph/placeNeighbours';
+import placeOverviewLabels from '../../utilities/graph/placeOverviewLabels';
 import projectLayout from '../../utilities/graph/projectLayout';
 import FocusLayer from './FocusLayer';
 import NetworkLayer from './NetworkLayer';
@@ -38,6 +40,7 @@ const GraphCanvas = ({
 }) => {
   const {t} = useTranslation();
   const styles = useStyles(graphStyles);
+  const {getClusterName} = useClusterAppearance();
   const {viewport, gesture, gestureStyle, drawingStyle} = graphViewport;
   const projection = projectLayout(graphLayout, canvasSize, viewport);
   const focus =
@@ -48,6 +51,9 @@ const GraphCanvas = ({
           connections.map(createNeighbour),
         )
       : null;
+  const overview = focus
+    ? null
+    : placeOverviewLabels(projection, getClusterName);
   const width = canvasSize.width * OVERSCAN_FACTOR;
   const height = canvasSize.height * OVERSCAN_FACTOR;
 
@@ -55,10 +61,12 @@ const GraphCanvas = ({
     .runOnJS(true)
     .onStart(({x, y}) => {
       const point = {x: x - canvasSize.width / 2, y: y - canvasSize.height / 2};
-      const highlightedNodes = focus ? [focus.center, ...focus.nodes] : [];
+      const highlightedNode =
+        focus &&
+        findNodeAt(point, [focus.center, ...focus.nodes], focus.labels);
       onTapNode(
-        findNodeAt(highlightedNodes, point) ??
-          findNodeAt(projection.nodes, point),
+        highlightedNode ??
+          findNodeAt(point, projection.nodes, overview?.nodeLabels),
       );
     });
 
@@ -79,7 +87,7 @@ const GraphCanvas = ({
               {focus ? (
                 <FocusLayer focus={focus} />
               ) : (
-                <OverviewLabelLayer projection={projection} />
+                <OverviewLabelLayer {...overview} />
               )}
             </Svg>
           </View>

@@ -10,12 +10,12 @@ import useSheetState from '../../hooks/useSheetState';
 import layout from '../../styles/base/layout';
 import getTextPreview from '../../utilities/markdown/getTextPreview';
 import {sortByTitle} from '../../utilities/sortRecords';
+import ExpandableRowGroup from '../common/ExpandableRowGroup';
 import LinkButton from '../common/LinkButton';
 import ListRow from '../common/ListRow';
 import RecordIcon from '../common/RecordIcon';
 import SectionHeader from '../common/SectionHeader';
 import RecordPickerSheet from '../common/sheets/RecordPickerSheet';
-import ExpandableRowGroup from '../imports/ExpandableRowGroup';
 
 const RolePlotsSection = ({role}) => {
   const {t} = useTranslation();

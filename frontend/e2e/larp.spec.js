@@ -1,0 +1,116 @@
+import example from '../src/examples/en.json';
+import {expect, test} from './support/fixtures';
+
+const pressButton = (scope, name) =>
+  scope.getByRole('button', {name, exact: true}).click();
+
+const openTab = (page, name) => page.getByRole('tab', {name}).click();
+
+const fillAndSave = async (page, valuesByLabel) => {
+  for (const [name, value] of Object.entries(valuesByLabel)) {
+    await page.getByRole('textbox', {name, exact: true}).fill(value);
+  }
+  await pressButton(page, 'Save');
+};
+
+const addRole = async (page, name) => {
+  await pressButton(page, 'Add to the cast');
+  await pressButton(page.getByRole('dialog'), 'New role');
+  await fillAndSave(page, {Name: name});
+};
+
+test('an organizer writes a small LARP and fixes a finding from Checks', async ({
+  page,
+  app,
+}) => {
+  const sheet = page.getByRole('dialog');
+  await app.open();
+
+  await test.step('write the cast', async () => {
+    await openTab(page, 'Scenarios');
+    await pressButton(page, 'New scenario');
+    await fillAndSave(page, {Title: 'Border Feud'});
+    await addRole(page, 'Edda');
+    await addRole(page, 'Oren');
+  });
+
+  await test.step('write a plot for both roles', async () => {
+    await openTab(page, 'Plots');
+    await pressButton(page, 'New plot');
+    await fillAndSave(page, {Title: 'The wedding'});
+    await pressButton(page, 'Add roles');
+    await sheet.getByRole('checkbox', {name: 'Edda'}).click();
+    await sheet.getByRole('checkbox', {name: 'Oren'}).click();
+    await pressButton(sheet, 'Add 2');
+    await pressButton(page, 'Write the version for Edda');
+    await fillAndSave(page, {'This player’s version': 'You arranged it.'});
+    await pressButton(page, 'Back');
+  });
+
+  await test.step('write one side of a relationship', async () => {
+    await openTab(page, 'Relations');
+    await pressButton(page, 'New relationship');
+    await pressButton(sheet, 'Edda');
+    await expect(sheet.getByText('Who does Edda know?')).toBeVisible();
+    await pressButton(sheet, 'Oren');
+    await fillAndSave(page, {'What Edda is told': 'Your old flame.'});
+  });
+
+  await test.step('write a schedule entry', async () => {
+    await openTab(page, 'Schedule');
+    await pressButton(page, 'New entry');
+    await fillAndSave(page, {Title: 'The vows', Hours: '1', Minutes: '30'});
+    await expect(
+      page.getByRole('button', {name: '1:30, The vows'}),
+    ).toBeVisible();
+  });
+
+  await test.step('write the missing side from Checks', async () => {
+    await openTab(page, 'Roles');
+    await pressButton(page, /To check/);
+    await expect(page.getByText('1 thing to check')).toBeVisible();
+    await pressButton(page, /Has nothing on Edda/);
+    await fillAndSave(page, {'What Oren is told': 'She sent you away.'});
+  });
+
+  await expect(page.getByText('2 of 2 roles ready')).toBeVisible();
+});
+
+test.describe('the graph', () => {
+  const getLabel = (page, name) =>
+    page.locator('svg text', {hasText: name}).last();
+
+  test.beforeEach(async ({page, app}) => {
+    await app.open(example);
+    await openTab(page, 'Scenarios');
+    await pressButton(page, /Border Feud/);
+    await openTab(page, 'Relations');
+  });
+
+  test('focuses on a tapped role', async ({page}) => {
+    const {x, y, width, height} = await getLabel(
+      page,
+      'Edda Thorne',
+    ).boundingBox();
+
+    await page.mouse.click(x + width / 2, y + height / 2);
+
+    await expect(
+      page.getByRole('button', {name: /Edda Thorne.*relationships/}),
+    ).toBeVisible();
+  });
+
+  test('follows a drag', async ({page}) => {
+    const label = getLabel(page, 'Edda Thorne');
+    const {x, y} = await label.boundingBox();
+
+    await page.mouse.move(x, y);
+    await page.mouse.down();
+    await page.mouse.move(x, y + 70, {steps: 10});
+    await page.mouse.up();
+
+    await expect
+      .poll(async () => (await label.boundingBox()).y)
+      .toBeGreaterThan(y + 30);
+  });
+});
