@@ -8,6 +8,8 @@ export const showToast = ({message, tone = 'success', actionLabel, onAction}) =>
   Toast.show({
     type: tone,
     text1: message,
+    // At the bottom a roll would cover the linked items of run mode.
+    position: tone === 'dice' ? 'top' : 'bottom',
     visibilityTime:
       onAction || tone !== 'success' ? LONG_DURATION_MS : SHORT_DURATION_MS,
     props: {actionLabel, onAction},

@@ -14,13 +14,13 @@ const TOAST_CONFIG = {
   dice: renderToast,
 };
 
-/** Shows the toasts of `toastService` above the "+" button and bottom bars. */
+/** Shows the toasts of `toastService`, clear of headers and bottom buttons. */
 const ToastHost = () => {
   const insets = useSafeAreaInsets();
   return (
     <Toast
       config={TOAST_CONFIG}
-      position="bottom"
+      topOffset={insets.top + sizes.headerHeight}
       bottomOffset={insets.bottom + sizes.floatingButton + spacing.xxl}
     />
   );

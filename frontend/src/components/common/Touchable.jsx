@@ -7,6 +7,7 @@ const Touchable = ({
   role = 'button',
   label,
   isDisabled = false,
+  hasPressedStyle = true,
   style,
   ...pressableProps
 }) => {
@@ -18,7 +19,7 @@ const Touchable = ({
       disabled={isDisabled}
       style={({pressed}) => [
         style,
-        pressed && styles.pressed,
+        pressed && hasPressedStyle && styles.pressed,
         isDisabled && styles.disabled,
       ]}
       {...pressableProps}

@@ -11,6 +11,7 @@ import ScreenList from '../common/screen/ScreenList';
 import SectionHeader from '../common/SectionHeader';
 import SortButton from '../common/SortButton';
 import ScenarioCard from '../scenarios/ScenarioCard';
+import BackupFileList from '../settings/BackupFileList';
 import RecoveryCodeCard from '../settings/RecoveryCodeCard';
 import HomeEmptyState from './HomeEmptyState';
 
@@ -35,23 +36,28 @@ const CoverCardList = ({entityType, onStartDraft}) => {
 
   const header = (
     <View style={layout.listHeader}>
-      <RecoveryCodeCard />
-      <SectionHeader
-        label={t(`home.count.${entityType}`, {count: records.length})}>
-        <SortButton sortOrder={sortOrder} onChange={setSortOrder} />
-      </SectionHeader>
+      <BackupFileList />
+      {records.length > 0 && (
+        <SectionHeader
+          label={t(`home.count.${entityType}`, {count: records.length})}>
+          <SortButton sortOrder={sortOrder} onChange={setSortOrder} />
+        </SectionHeader>
+      )}
     </View>
   );
 
   return (
     <ScreenList
       data={sortedRecords}
-      ListHeaderComponent={records.length > 0 ? header : null}
+      ListHeaderComponent={header}
       ListEmptyComponent={
         <HomeEmptyState entityType={entityType} onStartDraft={onStartDraft} />
       }
-      renderItem={({item}) => (
-        <View style={layout.listItem}>{CARD_RENDERERS[entityType](item)}</View>
+      renderItem={({item, index}) => (
+        <View style={[layout.listItem, layout.stack]}>
+          {CARD_RENDERERS[entityType](item)}
+          {index === 0 && <RecoveryCodeCard />}
+        </View>
       )}
     />
   );

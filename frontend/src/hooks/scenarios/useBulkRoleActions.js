@@ -1,21 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {deleteRoles, moveRoles} from '../../services/scenarioService';
 import {showToast} from '../../services/toastService';
-import {restoreRecord} from '../../services/trashService';
 import useDialogs from '../useDialogs';
 import useRecordActions from '../useRecordActions';
-
-const restoreRoles = async roleIds => {
-  for (const roleId of roleIds) {
-    await restoreRecord(roleId);
-  }
-};
 
 /** Returns actions on several roles. Each resolves to true if it took effect. */
 const useBulkRoleActions = () => {
   const {t} = useTranslation();
   const {requestConfirmation} = useDialogs();
-  const {runWrite} = useRecordActions();
+  const {runWrite, restoreRecords} = useRecordActions();
 
   const moveToFaction = async (roleIds, faction) => {
     const {isSuccess} = await runWrite(() =>
@@ -47,7 +40,7 @@ const useBulkRoleActions = () => {
       showToast({
         message: t('roles.deleted', {count}),
         actionLabel: t('trash.undo'),
-        onAction: () => runWrite(() => restoreRoles(roleIds)),
+        onAction: () => restoreRecords(roleIds),
       });
     }
     return isSuccess;

@@ -26,14 +26,14 @@ const FirstLaunchScreen = ({navigation}) => {
     getDeviceLanguage(),
   );
   const [isStarting, setIsStarting] = useState(false);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [errorCode, setErrorCode] = useState(null);
 
   const handleStart = async () => {
     setIsStarting(true);
     try {
       await startSession(language);
-    } catch {
-      setHasFailed(true);
+    } catch (error) {
+      setErrorCode(error.code);
       setIsStarting(false);
     }
   };
@@ -56,11 +56,18 @@ const FirstLaunchScreen = ({navigation}) => {
               />
             ))}
           </RowGroup>
-          {hasFailed && (
-            <Notice icon="wifi" message={t('session.connectOnce')} />
+          {errorCode && (
+            <Notice
+              icon="circle-exclamation"
+              message={
+                errorCode === 'storage_full'
+                  ? t('errors.storage_full')
+                  : t('session.connectOnce')
+              }
+            />
           )}
           <Button
-            label={hasFailed ? t('common.retry') : t('session.start')}
+            label={errorCode ? t('common.retry') : t('session.start')}
             isLoading={isStarting}
             onPress={handleStart}
             style={styles.startButton}

@@ -39,11 +39,13 @@ const drawTower = (getRandom, scale) => {
 };
 
 const drawWave = (getRandom, scale) => {
-  const unit = getRandom(9, 14) * scale;
-  const height = getRandom(9, 16);
-  const swell = `c${unit * 1.5} 0 ${unit * 1.5} ${-height} ${unit * 3} ${-height}`;
-  const trough = `q${-unit / 2} ${height} ${unit} ${height}`;
-  return {width: unit * 4, path: swell + trough};
+  const rise = getRandom(28, 42) * scale;
+  const fall = getRandom(16, 24) * scale;
+  const height = getRandom(9, 15);
+  return {
+    width: rise + fall,
+    path: `q${rise * 0.7} 0 ${rise} ${-height}q${fall * 0.2} ${height} ${fall} ${height}`,
+  };
 };
 
 const SILHOUETTES = {

@@ -10,12 +10,17 @@ import AppText from '../AppText';
 import Card from '../Card';
 import Cover from './Cover';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** A record's card on Home. The edit date follows the `details` strings. */
 const CoverCard = ({entityType, record, details}) => {
   const styles = useStyles(cardStyles);
   const openRecord = useOpenRecord();
   const {formatEditedDate} = useDateFormat();
-  const subtitleParts = [...details, formatEditedDate(record.updatedAt)];
+  const editedDate = formatEditedDate(record.updatedAt).replaceAll(
+    ' ',
+    NO_BREAK_SPACE,
+  );
   return (
     <Card
       onPress={() => openRecord(entityType, record)}
@@ -29,7 +34,7 @@ const CoverCard = ({entityType, record, details}) => {
           {record.aiGenerated && <AiBadge />}
         </View>
         <AppText variant="secondary" color="textSubtle">
-          {compact(subtitleParts).join(' · ')}
+          {compact([...details, editedDate]).join(' · ')}
         </AppText>
       </View>
     </Card>

@@ -60,7 +60,11 @@ const ReorderableList = ({
     const rowProps = getRowProps(item, index);
     const dragProps = isOffline
       ? {}
-      : {onLongPress: drag, delayLongPress: DRAG_DELAY_MS};
+      : {
+          onLongPress: drag,
+          delayLongPress: DRAG_DELAY_MS,
+          hasPressedStyle: !isActive,
+        };
     const showRowActions = () =>
       showActionSheet({
         title: rowProps.title,

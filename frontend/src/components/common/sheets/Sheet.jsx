@@ -50,7 +50,7 @@ const Sheet = ({isVisible, onClose, onHidden, hasList, ...panelProps}) => {
       animationInTiming={durations.medium}
       animationOutTiming={durations.short}
       backdropTransitionOutTiming={durations.short}
-      backdropOpacity={0.6}
+      backdropOpacity={0.5}
       // The backdrop flickers when it closes on the JavaScript driver.
       useNativeDriverForBackdrop
       useNativeDriver

@@ -1,0 +1,58 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {renderBorderFeud, SCENARIO_ROUTE, scenarioId} from './borderFeud';
+
+const EDITOR_ROUTE = {name: 'FactionEditor', params: {scenarioId}};
+
+it('acceptance check 3: the roles of a deleted faction appear under Unassigned', async () => {
+  const {user} = await renderBorderFeud(SCENARIO_ROUTE);
+
+  await user.press(screen.getByRole('button', {name: 'Actions for Hill Clan'}));
+  await user.press(await screen.findByRole('button', {name: 'Delete'}));
+  await screen.findByText('Delete “Hill Clan”?');
+  await user.press(screen.getByRole('button', {name: 'Delete'}));
+
+  expect(
+    await screen.findByRole('button', {name: 'Unassigned, 2 roles'}),
+  ).toBeOnTheScreen();
+});
+
+it('adds a new faction last, in an unused colour', async () => {
+  const {user, server} = await renderBorderFeud(SCENARIO_ROUTE, EDITOR_ROUTE);
+  await user.paste(screen.getByLabelText('Name'), 'The Abbey');
+
+  await user.press(screen.getByRole('button', {name: 'Save'}));
+  await screen.findByText('Saved');
+
+  expect(server.getRecords('factions')[2]).toMatchObject({
+    name: 'The Abbey',
+    sortIndex: 2,
+    colour: '#B58AE0',
+  });
+});
+
+it('flags a colour that is not a hex value', async () => {
+  const {user} = await renderBorderFeud(EDITOR_ROUTE);
+
+  await user.paste(screen.getByLabelText('Hex value'), 'blue');
+
+  expect(
+    await screen.findByText('Enter # and six hex digits, like #58A6D6.'),
+  ).toBeOnTheScreen();
+});
+
+it('stores the order after "Move up"', async () => {
+  const {user, server} = await renderBorderFeud({
+    name: 'FactionOrder',
+    params: {scenarioId},
+  });
+
+  await user.press(screen.getByRole('button', {name: 'Arrange Hill Clan'}));
+  await user.press(await screen.findByRole('button', {name: 'Move up'}));
+
+  await waitFor(() =>
+    expect(server.getRecords('factions')).toMatchObject([
+      {name: 'River Clan', sortIndex: 1},
+      {name: 'Hill Clan', sortIndex: 0},
+    ]),
+  );
+});

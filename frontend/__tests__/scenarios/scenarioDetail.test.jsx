@@ -1,0 +1,67 @@
+import {screen} from '@testing-library/react-native';
+import {
+  oren,
+  renderBorderFeud,
+  riverClan,
+  SCENARIO_ROUTE,
+  scenarioId,
+  tam,
+} from './borderFeud';
+
+it('hides the roles of a collapsed faction', async () => {
+  const {user} = await renderBorderFeud(SCENARIO_ROUTE);
+
+  await user.press(screen.getByRole('button', {name: 'Hill Clan, 2 roles'}));
+
+  expect(screen.queryByText('Oren')).toBeNull();
+});
+
+it('finds a role inside a collapsed faction', async () => {
+  const {user} = await renderBorderFeud(SCENARIO_ROUTE);
+  await user.press(screen.getByRole('button', {name: 'Collapse all'}));
+
+  await user.paste(screen.getByLabelText('Find a role or player'), 'oren');
+
+  expect(await screen.findByText('Oren')).toBeOnTheScreen();
+});
+
+it('says so when no role matches', async () => {
+  const {user} = await renderBorderFeud(SCENARIO_ROUTE);
+
+  await user.paste(screen.getByLabelText('Find a role or player'), 'zzz');
+
+  expect(await screen.findByText('No matches')).toBeOnTheScreen();
+});
+
+it('moves the selected roles in one request', async () => {
+  const {user, server} = await renderBorderFeud(SCENARIO_ROUTE);
+  server.stubRoute('POST /roles/bulk-move', {status: 204});
+  await user.longPress(screen.getByRole('button', {name: 'Oren'}));
+  await user.press(screen.getByRole('checkbox', {name: 'Tam'}));
+
+  await user.press(screen.getByRole('button', {name: 'Move'}));
+  await user.press(screen.getAllByRole('button', {name: 'River Clan'}).at(-1));
+  await screen.findByText('2 roles moved to River Clan');
+
+  expect(
+    server.getRequests('POST /roles/bulk-move').map(({body}) => body),
+  ).toEqual([{roleIds: [oren.id, tam.id], factionId: riverClan.id}]);
+});
+
+it('ends the selection on the back button and stays on the screen', async () => {
+  const {user, pressBackButton} = await renderBorderFeud(SCENARIO_ROUTE);
+  await user.press(screen.getByRole('button', {name: 'Select'}));
+
+  await pressBackButton();
+
+  expect(screen.getByRole('button', {name: 'Select'})).toBeOnTheScreen();
+});
+
+it('says so when the scenario is deleted on another device', async () => {
+  const {server, returnToForeground} = await renderBorderFeud(SCENARIO_ROUTE);
+  server.deleteRecord(scenarioId);
+
+  await returnToForeground();
+
+  expect(await screen.findByText('This has been deleted')).toBeOnTheScreen();
+});
