@@ -3,7 +3,6 @@ from threading import BoundedSemaphore
 from typing import Any
 
 from django.conf import settings
-from django.db import connection
 
 from apps.ai_drafts.choices import RequestStatus
 from apps.ai_drafts.generator import DraftGenerationError
@@ -11,6 +10,7 @@ from apps.ai_drafts.models import AiRequest
 from apps.ai_drafts.quota import complete_request
 from apps.ai_drafts.serializers import DRAFT_SERIALIZERS
 from apps.ai_drafts.tasks import generate_draft
+from apps.common.database import release_connection
 
 logger = logging.getLogger(__name__)
 
@@ -34,8 +34,7 @@ def process_request(ai_request: AiRequest) -> dict[str, Any]:
 
 def wait_for_generator(ai_request: AiRequest) -> object:
     """Wait without using up the threads or database connections that other requests need."""
-    if not connection.in_atomic_block:
-        connection.close()
+    release_connection()
     if not waiting_request_semaphore.acquire(blocking=False):
         raise DraftGenerationError("DRAFT_MAX_WAITING_REQUESTS requests are already waiting")
     try:

@@ -1,0 +1,29 @@
+import socket
+from threading import Thread
+
+import pytest
+
+from tests.ai_drafts.model_server import ModelServer
+
+
+@pytest.fixture
+def model_server(settings):
+    """Point the production generator at a loopback server."""
+    with ModelServer() as server:
+        Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
+        settings.DRAFT_GENERATOR_CLASS = (
+            "apps.ai_drafts.chat_completions.ChatCompletionsDraftGenerator"
+        )
+        settings.DRAFT_GENERATOR_URL = f"http://127.0.0.1:{server.server_port}/v1"
+        settings.DRAFT_GENERATOR_MODEL = "test-model"
+        settings.DRAFT_GENERATOR_API_KEY = ""
+        yield server
+        server.shutdown()
+
+
+@pytest.fixture
+def closed_port():
+    """A loopback port that is reserved and refuses connections."""
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind(("127.0.0.1", 0))
+        yield reserved_socket.getsockname()[1]
