@@ -1,8 +1,10 @@
 """Loads the roles of a scenario and what belongs to them, in a fixed number of queries."""
 
+import re
 import unicodedata
 from collections import defaultdict
 from dataclasses import dataclass
+from itertools import filterfalse
 from typing import NamedTuple
 from uuid import UUID
 
@@ -12,6 +14,9 @@ from reportlab.lib.colors import Color, HexColor
 
 from apps.pdf.typesetting.styles import NO_FACTION_COLOUR
 from apps.scenarios.models import Faction, PlotPart, Relationship, Role, Scenario
+
+# Unicode does not decompose these letters.
+STROKED_LETTERS = str.maketrans("łøđ", "lod")
 
 
 @dataclass(frozen=True)
@@ -40,7 +45,12 @@ def get_faction_colour(faction: Faction | None) -> Color:
 
 
 def get_sort_key(name: str) -> str:
-    return unicodedata.normalize("NFKD", name).casefold()
+    """Ignore case and accents, and pad numbers so that "Guard 2" precedes "Guard 10"."""
+    decomposed_name = unicodedata.normalize("NFKD", name.casefold())
+    base_letters = "".join(filterfalse(unicodedata.combining, decomposed_name))
+    return re.sub(
+        r"\d+", lambda number: number[0].zfill(8), base_letters.translate(STROKED_LETTERS)
+    )
 
 
 def load_cast(

@@ -3,7 +3,7 @@ from apps.common.errors import PayloadTooLargeError
 MAX_CHARACTER_COUNT = 20_000_000
 # ReportLab holds every page in memory until the document is saved.
 MAX_PAGE_COUNT = 10_000
-# The app aborts a print after 120 seconds.
+# Shorter than the app's timeout for a file transfer, so that the app can show the reason.
 RENDER_TIMEOUT_SECONDS = 100
 
 

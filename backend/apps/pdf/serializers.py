@@ -25,6 +25,9 @@ class ScenarioPrintQuerySerializer(PrintQuerySerializer):
     )
     faction_id = serializers.UUIDField(required=False, help_text="Only this faction's members.")
     role_id = serializers.UUIDField(required=False, help_text="Only this role.")
+    double_sided = serializers.BooleanField(
+        default=False, help_text="Add a blank page to each sheet with an odd page count."
+    )
     include_fields = CommaSeparatedChoiceField(
         choices=OptionalField.choices,
         required=False,

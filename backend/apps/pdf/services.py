@@ -10,8 +10,9 @@ from apps.pdf.documents.badges import add_badges
 from apps.pdf.documents.booklet import add_booklet
 from apps.pdf.documents.cast_list import add_cast_list
 from apps.pdf.documents.handout import add_handout
-from apps.pdf.documents.organizer_sheets import add_organizer_sheets
-from apps.pdf.documents.player_sheets import add_player_sheets
+from apps.pdf.documents.organizer_sheets import build_organizer_sheets
+from apps.pdf.documents.player_sheets import build_player_sheets
+from apps.pdf.documents.role_sheet import add_role_sheets
 from apps.pdf.labels import load_labels
 from apps.pdf.typesetting.document import PdfDocument
 from apps.scenarios.models import Scenario
@@ -23,6 +24,7 @@ def print_scenario(
     document_type: str,
     language: str,
     paper_size: str,
+    double_sided: bool = False,
     include_fields: Collection[str] = (),
     faction_id: UUID | None = None,
     role_id: UUID | None = None,
@@ -38,9 +40,10 @@ def print_scenario(
     document = PdfDocument(title, language, paper_size)
     match document_type:
         case DocumentType.PLAYER_SHEETS:
-            add_player_sheets(document, cast, include_fields)
+            sheets = build_player_sheets(cast, document.labels, include_fields)
+            add_role_sheets(document, sheets, double_sided)
         case DocumentType.ORGANIZER_SHEETS:
-            add_organizer_sheets(document, cast)
+            add_role_sheets(document, build_organizer_sheets(cast, document.labels), double_sided)
         case DocumentType.CAST_LIST:
             add_cast_list(document, cast, scenario.title)
         case DocumentType.BADGES:

@@ -1,10 +1,10 @@
+import re
 from typing import Any
 from uuid import UUID
 
 from django.http import HttpResponse
 from django.shortcuts import get_object_or_404
 from django.utils.http import content_disposition_header
-from django.utils.text import slugify
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
@@ -23,6 +23,8 @@ from apps.scenarios.models import Scenario
 
 PDF_CONTENT_TYPE = "application/pdf"
 PDF_RESPONSES = {(200, PDF_CONTENT_TYPE): OpenApiTypes.BINARY}
+# A file name has at most 255 bytes, and a code point takes up to four.
+MAX_FILE_STEM_LENGTH = 60
 
 
 class PdfView(APIView):
@@ -65,7 +67,8 @@ class LibraryItemPdfView(PdfView):
 
 
 def build_response(document: PdfDocument) -> HttpResponse:
-    file_name = f"{slugify(document.title, allow_unicode=True) or 'document'}.pdf"
+    file_stem = "-".join(re.findall(r"\w+", document.title.lower()))[:MAX_FILE_STEM_LENGTH]
+    file_name = f"{file_stem or 'document'}.pdf"
     return HttpResponse(
         document.convert_to_bytes(),
         content_type=PDF_CONTENT_TYPE,

@@ -5,22 +5,24 @@ from random import Random
 from string import ascii_uppercase
 from typing import NamedTuple
 
-from reportlab.platypus import Flowable
+from reportlab.platypus import Flowable, HRFlowable
 
 from apps.campaigns.models import Adventure
+from apps.common.database import release_connection
 from apps.library.models import LibraryItem, LibraryItemType
 from apps.links.models import Link
 from apps.pdf.cast import get_sort_key
 from apps.pdf.documents.handout import add_handout
 from apps.pdf.limits import check_character_count
 from apps.pdf.typesetting import artwork, styles
+from apps.pdf.typesetting.containers import build_side_heading_block
 from apps.pdf.typesetting.contents import ChapterHeading, ContentsEntry
 from apps.pdf.typesetting.document import PdfDocument
 from apps.pdf.typesetting.flowables import (
+    SECTION_REQUIRED_HEIGHT,
     FullWidthFlowable,
     RequiredSpace,
     build_section_label,
-    build_subheading,
 )
 from apps.pdf.typesetting.markdown import build_markdown
 from apps.pdf.typesetting.text import Box, draw_fitted_text
@@ -62,7 +64,9 @@ def add_booklet(document: PdfDocument, adventure: Adventure) -> None:
     check_character_count(sum(len(item.body) for item in items))
     chapters = [*build_scenes(adventure, labels), *build_appendices(items, labels)]
     document.add_pages(build_front_matter(adventure, chapters, labels))
-    document.add_pages_with_footer(build_body(chapters), adventure.title)
+    release_connection()
+    if chapters:
+        document.add_pages_with_footer(build_body(chapters), adventure.title)
     for item in items:
         if item.type == LibraryItemType.HANDOUT:
             document.add_bookmark(item.title)
@@ -89,8 +93,9 @@ def build_appendices(items: list[LibraryItem], labels: dict[str, str]) -> Iterat
 
 def build_items(items: list[LibraryItem]) -> Iterator[Flowable]:
     for item in items:
-        yield from build_subheading(item.title, " · ".join(item.tags))
-        yield from build_markdown(item.body)
+        yield RequiredSpace(SECTION_REQUIRED_HEIGHT)
+        yield HRFlowable("100%", 0.5, color=styles.RULE_COLOUR, spaceAfter=8)
+        yield build_side_heading_block(item.title, " · ".join(item.tags), build_markdown(item.body))
 
 
 def build_front_matter(

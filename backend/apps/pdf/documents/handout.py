@@ -2,6 +2,7 @@
 
 from itertools import product
 
+from reportlab.lib.styles import ParagraphStyle
 from reportlab.platypus import Spacer
 
 from apps.library.models import LibraryItem
@@ -14,6 +15,8 @@ from apps.pdf.typesetting.text import build_paragraph
 
 OUTER_BORDER_INSET = 28
 INNER_BORDER_INSET = 34
+MAX_DISPLAY_TEXT_LENGTH = 450
+MAX_DISPLAY_LINE_COUNT = 8
 
 
 class Ornament(FullWidthFlowable):
@@ -29,8 +32,14 @@ class Ornament(FullWidthFlowable):
 
 def add_handout(document: PdfDocument, item: LibraryItem) -> None:
     heading = [Spacer(0, 36), build_paragraph(item.title, styles.CENTERED_TITLE), Ornament()]
-    body = build_markdown(item.body, styles.LARGE_PROSE)
+    body = build_markdown(item.body, select_body_style(item.body))
     document.add_pages([*heading, *body], lambda: draw_border(document))
+
+
+def select_body_style(body: str) -> ParagraphStyle:
+    """Set a short text in larger type, so that it fills more of its page."""
+    is_short = len(body) <= MAX_DISPLAY_TEXT_LENGTH and body.count("\n") < MAX_DISPLAY_LINE_COUNT
+    return styles.DISPLAY_PROSE if is_short else styles.LARGE_PROSE
 
 
 def draw_border(document: PdfDocument) -> None:

@@ -7,17 +7,15 @@ from apps.pdf.cast import (
     load_outgoing_relationships,
     load_plot_parts,
 )
-from apps.pdf.documents.role_sheet import Entry, RoleSheet, add_role_sheets
-from apps.pdf.typesetting.document import PdfDocument
+from apps.pdf.documents.role_sheet import Entry, RoleSheet
 from apps.scenarios.models import Faction, PlotPart
 
 
-def add_organizer_sheets(document: PdfDocument, cast: list[CastMember]) -> None:
-    labels = document.labels
+def build_organizer_sheets(cast: list[CastMember], labels: dict[str, str]) -> list[RoleSheet]:
     plot_parts = load_plot_parts(cast)
     outgoing = load_outgoing_relationships(cast)
     incoming = load_incoming_relationships(cast)
-    sheets = [
+    return [
         RoleSheet(
             label=labels["organizer_sheet"],
             role_name=member.role.name,
@@ -38,7 +36,6 @@ def add_organizer_sheets(document: PdfDocument, cast: list[CastMember]) -> None:
         )
         for member in cast
     ]
-    add_role_sheets(document, sheets)
 
 
 def build_subtitle(member: CastMember, labels: dict[str, str]) -> str:

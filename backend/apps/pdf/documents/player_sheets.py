@@ -9,24 +9,19 @@ from apps.pdf.cast import (
     load_plot_parts,
 )
 from apps.pdf.choices import OptionalField
-from apps.pdf.documents.role_sheet import Entry, RoleSheet, add_role_sheets
-from apps.pdf.typesetting.document import PdfDocument
+from apps.pdf.documents.role_sheet import Entry, RoleSheet
 from apps.scenarios.models import Faction
 
+OPTIONAL_ROLE_FIELDS = (OptionalField.BRIEF, OptionalField.GOALS, OptionalField.SECRETS)
 
-def add_player_sheets(
-    document: PdfDocument, cast: list[CastMember], include_fields: Collection[str]
-) -> None:
-    labels = document.labels
+
+def build_player_sheets(
+    cast: list[CastMember], labels: dict[str, str], include_fields: Collection[str]
+) -> list[RoleSheet]:
     plot_parts = load_plot_parts(cast)
     relationships = load_outgoing_relationships(cast)
-
-    def build_optional_entries(member: CastMember, field_name: str) -> list[Entry]:
-        return (
-            [Entry(text=getattr(member.role, field_name))] if field_name in include_fields else []
-        )
-
-    sheets = [
+    selected_fields = [name for name in OPTIONAL_ROLE_FIELDS if name in include_fields]
+    return [
         RoleSheet(
             label=labels["player_sheet"],
             role_name=member.role.name,
@@ -35,10 +30,11 @@ def add_player_sheets(
             banner_faction=member.main_public_faction,
             footer_text=member.role.name,
             sections={
-                labels["brief"]: build_optional_entries(member, OptionalField.BRIEF),
                 labels["who_you_are"]: [Entry(text=member.role.player_text)],
-                labels["goals"]: build_optional_entries(member, OptionalField.GOALS),
-                labels["secrets"]: build_optional_entries(member, OptionalField.SECRETS),
+                **{
+                    labels[name]: [Entry(text=getattr(member.role, name))]
+                    for name in selected_fields
+                },
                 labels["factions"]: build_faction_entries(member.factions, labels),
                 labels["what_you_know"]: [
                     Entry(text=part.player_text) for part in plot_parts[member.role.id]
@@ -48,7 +44,6 @@ def add_player_sheets(
         )
         for member in cast
     ]
-    add_role_sheets(document, sheets)
 
 
 def build_faction_entries(factions: list[Faction], labels: dict[str, str]) -> list[Entry]:

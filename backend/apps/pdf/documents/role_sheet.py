@@ -7,14 +7,15 @@ from typing import NamedTuple
 
 from reportlab.platypus import Flowable
 
+from apps.common.database import release_connection
 from apps.pdf.cast import get_faction_colour
 from apps.pdf.limits import check_character_count
 from apps.pdf.typesetting import styles
 from apps.pdf.typesetting.banner import Banner
+from apps.pdf.typesetting.containers import Panel, build_side_heading_block
 from apps.pdf.typesetting.document import PdfDocument
-from apps.pdf.typesetting.flowables import build_divider, build_section_label, build_subheading
+from apps.pdf.typesetting.flowables import build_divider, build_section_label
 from apps.pdf.typesetting.markdown import build_markdown
-from apps.pdf.typesetting.panel import Panel
 from apps.pdf.typesetting.text import build_paragraph
 from apps.scenarios.models import Faction
 
@@ -37,12 +38,16 @@ class RoleSheet:
     """The entries under each section label. Blank entries and empty sections are left out."""
 
 
-def add_role_sheets(document: PdfDocument, sheets: list[RoleSheet]) -> None:
+def add_role_sheets(document: PdfDocument, sheets: list[RoleSheet], double_sided: bool) -> None:
+    """With `double_sided`, a blank page keeps a role off the back of another role's sheet."""
     check_character_count(sum(map(count_characters, sheets)))
+    release_connection()
     for sheet in sheets:
         document.restart_page_numbers()
         document.add_bookmark(sheet.role_name)
         document.add_pages_with_footer(build_sheet(sheet, document.labels), sheet.footer_text)
+        if double_sided and document.page_number % 2 == 0:
+            document.end_page()
 
 
 def count_characters(sheet: RoleSheet) -> int:
@@ -65,10 +70,11 @@ def build_sheet(sheet: RoleSheet, labels: dict[str, str]) -> Iterator[Flowable]:
             yield from build_entry(entry, labels)
 
 
-def build_entry(entry: Entry, labels: dict[str, str]) -> Iterator[Flowable]:
-    if entry.heading:
-        yield from build_subheading(entry.heading, entry.caption)
-    yield from build_markdown(entry.text)
+def build_entry(entry: Entry, labels: dict[str, str]) -> list[Flowable]:
+    content = build_markdown(entry.text)
     if notes := build_markdown(entry.organizer_text, styles.NOTE, is_in_panel=True):
-        label = build_paragraph(labels["organizer_only"], styles.PANEL_LABEL)
-        yield Panel([label, *notes], styles.PRIMARY_COLOUR, styles.PRIMARY_CONTAINER_COLOUR)
+        notes.insert(0, build_paragraph(labels["organizer_only"], styles.PANEL_LABEL))
+        content.append(Panel(notes, styles.PRIMARY_COLOUR, styles.PRIMARY_CONTAINER_COLOUR))
+    if entry.heading:
+        return [build_side_heading_block(entry.heading, entry.caption, content)]
+    return content

@@ -96,6 +96,7 @@ def draw_shield(canvas: Canvas, box: Box, colour: Color, faction_name: str) -> N
     canvas.setStrokeColor(white)
     canvas.setLineWidth(1.5)
     canvas.drawPath(path, stroke=1, fill=1)
+    initial = next(filter(str.isalnum, faction_name), "")
     initial_style = styles.CENTERED_TITLE.clone("initial", textColor=white)
-    draw_fitted_text(canvas, faction_name[:1].upper(), initial_style, Box(5, 14, 30, 26))
+    draw_fitted_text(canvas, initial.upper(), initial_style, Box(5, 14, 30, 26))
     canvas.restoreState()

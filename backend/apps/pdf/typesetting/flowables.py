@@ -7,7 +7,6 @@ from reportlab.platypus import Flowable, HRFlowable
 from apps.pdf.typesetting import styles
 from apps.pdf.typesetting.artwork import draw_rule
 from apps.pdf.typesetting.fonts import LABEL_BOLD_FONT
-from apps.pdf.typesetting.text import build_paragraph
 
 LABEL_FONT_SIZE = 8.5
 LABEL_TRACKING = 0.8
@@ -73,13 +72,3 @@ def build_section_label(label: str, colour: Color = styles.PRIMARY_COLOUR) -> li
 
 def build_divider() -> Flowable:
     return HRFlowable("20%", 0.5, color=styles.RULE_COLOUR, spaceBefore=8, spaceAfter=10)
-
-
-def build_subheading(heading: str, caption: str) -> list[Flowable]:
-    flowables = [
-        RequiredSpace(HEADING_REQUIRED_HEIGHT),
-        build_paragraph(heading, styles.SUBHEADING),
-    ]
-    if caption:
-        flowables.append(build_paragraph(caption, styles.CAPTION))
-    return flowables

@@ -51,15 +51,19 @@ def select_font(character: str, preferred_font: str) -> str:
 
 
 def convert_to_markup(text: str, font_name: str) -> str:
-    """Escape text and set it in font_name, with a fallback font for the characters it lacks.
+    return "".join(convert_to_fragments(text, font_name))
 
-    All user text must pass through here: ReportLab's own tags can load files and URLs.
+
+def convert_to_fragments(text: str, font_name: str) -> list[str]:
+    """Return `text` as escaped markup, with one fragment for each run of the same font.
+
+    All user text must pass through here, because ReportLab's own tags can load files and URLs.
     """
     text = NON_PRINTING_CHARACTERS.sub("", unicodedata.normalize("NFC", text))
     if load_fonts()[font_name].issuperset(text):
-        return build_font_tag(text, font_name)
+        return [build_font_tag(text, font_name)]
     runs = groupby(text, key=lambda character: select_font(character, font_name))
-    return "".join(build_font_tag("".join(run), run_font) for run_font, run in runs)
+    return [build_font_tag("".join(run), run_font) for run_font, run in runs]
 
 
 def build_font_tag(text: str, font_name: str) -> str:

@@ -9,13 +9,14 @@ from reportlab.lib.styles import ParagraphStyle
 from reportlab.platypus import Flowable, Paragraph, Spacer
 
 from apps.pdf.typesetting import styles
+from apps.pdf.typesetting.containers import Panel
 from apps.pdf.typesetting.flowables import HEADING_REQUIRED_HEIGHT, RequiredSpace, build_divider
-from apps.pdf.typesetting.fonts import LABEL_FONT, PROSE_ITALIC_FONT, convert_to_markup
-from apps.pdf.typesetting.inline_markdown import convert_to_markup_lines
-from apps.pdf.typesetting.panel import Panel
+from apps.pdf.typesetting.fonts import LABEL_FONT, PROSE_ITALIC_FONT, convert_to_fragments
+from apps.pdf.typesetting.inline_markdown import convert_inline_markdown
 from apps.pdf.typesetting.tables import build_markdown_table, can_typeset_tables
 
 LINE_BREAK_SPACING = 3
+MAX_FRAGMENT_COUNT = 200
 LIST_INDENT = 20
 MAX_INDENT = 6 * LIST_INDENT
 
@@ -59,10 +60,10 @@ def build_block(node: SyntaxTreeNode, context: BlockContext) -> Iterator[Flowabl
         case "blockquote":
             yield from build_quote(node, context)
         case "table":
-            yield from build_markdown_table(node)
+            yield from build_markdown_table(node, context.style)
             yield Spacer(0, context.style.spaceAfter)
         case "fence":
-            lines = [convert_to_markup(line, LABEL_FONT) for line in node.content.splitlines()]
+            lines = [convert_to_fragments(line, LABEL_FONT) for line in node.content.splitlines()]
             yield from build_lines(lines, context.style)
         case "hr":
             yield build_divider()
@@ -71,17 +72,25 @@ def build_block(node: SyntaxTreeNode, context: BlockContext) -> Iterator[Flowabl
 def build_inline_lines(
     node: SyntaxTreeNode, style: ParagraphStyle, bullet: str | None = None
 ) -> Iterator[Paragraph]:
-    lines = convert_to_markup_lines(node.children[0].content, style.fontName)
+    lines = convert_inline_markdown(node.children[0].content, style.fontName)
     return build_lines(lines, style, bullet)
 
 
 def build_lines(
-    lines: list[str], style: ParagraphStyle, bullet: str | None = None
+    lines: list[list[str]], style: ParagraphStyle, bullet: str | None = None
 ) -> Iterator[Paragraph]:
-    """Make each line a Paragraph: one with many breaks takes quadratic time to split into pages."""
-    for index, markup in enumerate(lines):
+    """Make each line a Paragraph, and break a line of more than `MAX_FRAGMENT_COUNT` fragments.
+
+    The layout time of one Paragraph is quadratic in its line breaks and fragments.
+    """
+    paragraph_markups = [
+        "".join(fragments[start : start + MAX_FRAGMENT_COUNT])
+        for fragments in lines
+        for start in range(0, len(fragments), MAX_FRAGMENT_COUNT)
+    ]
+    for index, markup in enumerate(paragraph_markups):
         paragraph = Paragraph(markup, style, bulletText=bullet if index == 0 else None)
-        if index < len(lines) - 1:
+        if index < len(paragraph_markups) - 1:
             paragraph.spaceAfter = LINE_BREAK_SPACING
         yield paragraph
 

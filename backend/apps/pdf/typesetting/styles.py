@@ -1,6 +1,7 @@
 """The colours and text styles of all documents. Sizes are in points."""
 
 import colorsys
+from functools import cache
 
 from reportlab.lib.colors import Color, HexColor, white
 from reportlab.lib.enums import TA_CENTER, TA_RIGHT
@@ -20,14 +21,16 @@ MOON_COLOUR = HexColor("#FFE9BF")
 COVER_COLOURS = tuple(
     map(HexColor, ("#40BF6A", "#40BFB5", "#408ABF", "#5540BF", "#9540BF", "#BF4095", "#BF4055"))
 )
+MAX_SATURATION = 0.42
 
 
 def set_lightness(colour: Color, lightness: float) -> Color:
     """Return the hue of colour at a fixed lightness, so that any colour also prints in grey."""
     hue, _, saturation = colorsys.rgb_to_hls(colour.red, colour.green, colour.blue)
-    return Color(*colorsys.hls_to_rgb(hue, lightness, min(saturation, 0.5)))
+    return Color(*colorsys.hls_to_rgb(hue, lightness, min(saturation, MAX_SATURATION)))
 
 
+@cache
 def create_style(
     font_name: str, font_size: float, leading: float, **attributes: object
 ) -> ParagraphStyle:
@@ -42,6 +45,7 @@ TITLE = create_style(fonts.TITLE_FONT, 30, 35)
 CENTERED_TITLE = create_style(fonts.TITLE_FONT, 26, 31, alignment=TA_CENTER)
 HEADING = create_style(fonts.TITLE_FONT, 17, 22)
 SUBHEADING = create_style(fonts.TITLE_FONT, 13, 17, spaceBefore=6, spaceAfter=3)
+SIDE_HEADING = create_style(fonts.TITLE_FONT, 11, 14.5, spaceAfter=1)
 MINOR_HEADING = create_style(fonts.PROSE_BOLD_FONT, 11, 16, spaceBefore=4, spaceAfter=2)
 
 PROSE = create_style(
@@ -54,6 +58,7 @@ PROSE = create_style(
 )
 NOTE = PROSE.clone("note", fontSize=9.5, bulletFontSize=9.5, leading=14, spaceAfter=6)
 LARGE_PROSE = PROSE.clone("large", fontSize=12.5, bulletFontSize=12.5, leading=20, spaceAfter=10)
+DISPLAY_PROSE = PROSE.clone("display", fontSize=18, bulletFontSize=14, leading=29, spaceAfter=16)
 
 CAPTION = create_style(fonts.LABEL_FONT, 8.5, 12, textColor=SUBTLE_TEXT_COLOUR, spaceAfter=4)
 CENTERED_CAPTION = CAPTION.clone("centered", alignment=TA_CENTER)

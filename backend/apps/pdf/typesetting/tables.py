@@ -2,34 +2,41 @@ from collections.abc import Iterator, Sequence
 
 from markdown_it.tree import SyntaxTreeNode
 from reportlab.lib.enums import TA_CENTER, TA_LEFT, TA_RIGHT
+from reportlab.lib.styles import ParagraphStyle
 from reportlab.platypus import Flowable, Paragraph, Table
 
 from apps.pdf.typesetting import styles
 from apps.pdf.typesetting.flowables import HEADING_REQUIRED_HEIGHT, RequiredSpace
 from apps.pdf.typesetting.fonts import PROSE_BOLD_FONT, PROSE_FONT
-from apps.pdf.typesetting.inline_markdown import convert_to_markup_lines
+from apps.pdf.typesetting.inline_markdown import convert_inline_markdown
 
 MAX_COLUMN_COUNT = 12
-MAX_CELL_COUNT = 20_000
+MAX_CELL_COUNT = 10_000
+MAX_ROW_LENGTH = 2_000
+TABLE_FONT_SCALE = 0.9
+WIDE_TABLE_COLUMN_COUNT = 6
+WIDE_TABLE_FONT_SIZE = 8
 
 # A column's share of the width follows the length of its longest cell, within these bounds.
 MIN_COLUMN_WEIGHT = 12
 MAX_COLUMN_WEIGHT = 36
 
-CELL_STYLES = {
-    f"text-align:{name}": styles.NOTE.clone(name, alignment=alignment)
-    for name, alignment in (("left", TA_LEFT), ("center", TA_CENTER), ("right", TA_RIGHT))
-}
+ALIGNMENTS = {"text-align:center": TA_CENTER, "text-align:right": TA_RIGHT}
 
 
 def can_typeset_tables(text: str) -> bool:
-    """Tell whether every table that text may hold fits the page width and MAX_CELL_COUNT.
+    """Tell whether every table that `text` may hold is within the limits above.
 
     This is decided before parsing, because the parser pads each short row to the full width.
     """
     lines = text.splitlines()
-    column_count = max((line.strip("| ").count("|") + 1 for line in lines), default=0)
-    return column_count <= MAX_COLUMN_COUNT and column_count * len(lines) <= MAX_CELL_COUNT
+    rows = [line.strip("| ") for line in lines if "|" in line]
+    column_count = max((row.count("|") + 1 for row in rows), default=0)
+    return (
+        column_count <= MAX_COLUMN_COUNT
+        and column_count * len(lines) <= MAX_CELL_COUNT
+        and all(len(row) <= MAX_ROW_LENGTH for row in rows)
+    )
 
 
 def build_table_row(
@@ -55,12 +62,14 @@ def build_table_row(
     )
 
 
-def build_markdown_table(node: SyntaxTreeNode) -> Iterator[Flowable]:
+def build_markdown_table(node: SyntaxTreeNode, prose_style: ParagraphStyle) -> Iterator[Flowable]:
     rows = [row.children for row_group in node.children for row in row_group.children]
     column_weights = [get_column_weight(column) for column in zip(*rows, strict=True)]
+    is_wide = len(column_weights) >= WIDE_TABLE_COLUMN_COUNT
+    font_size = WIDE_TABLE_FONT_SIZE if is_wide else prose_style.fontSize * TABLE_FONT_SCALE
     yield RequiredSpace(HEADING_REQUIRED_HEIGHT)
     for index, row in enumerate(rows):
-        cells = [build_cell(cell) for cell in row]
+        cells = [build_cell(cell, font_size) for cell in row]
         yield build_table_row(cells, column_weights, is_header=index == 0)
 
 
@@ -69,7 +78,9 @@ def get_column_weight(cells: Sequence[SyntaxTreeNode]) -> int:
     return min(max(longest_length, MIN_COLUMN_WEIGHT), MAX_COLUMN_WEIGHT)
 
 
-def build_cell(cell: SyntaxTreeNode) -> Paragraph:
+def build_cell(cell: SyntaxTreeNode, font_size: float) -> Paragraph:
     font_name = PROSE_BOLD_FONT if cell.type == "th" else PROSE_FONT
-    markup = "".join(convert_to_markup_lines(cell.children[0].content, font_name))
-    return Paragraph(markup, CELL_STYLES[str(cell.attrs.get("style", "text-align:left"))])
+    alignment = ALIGNMENTS.get(str(cell.attrs.get("style")), TA_LEFT)
+    style = styles.create_style(font_name, font_size, font_size * 1.5, alignment=alignment)
+    [fragments] = convert_inline_markdown(cell.children[0].content, font_name)
+    return Paragraph("".join(fragments), style)

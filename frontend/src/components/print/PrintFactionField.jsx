@@ -1,7 +1,6 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import useRecordsByField from '../../hooks/useRecordsByField';
-import {sortFactions} from '../../utilities/sortRecords';
+import useFactions from '../../hooks/scenarios/useFactions';
 import Chip from '../common/Chip';
 import ChipRow from '../common/ChipRow';
 import Field from '../common/forms/Field';
@@ -10,15 +9,12 @@ import Field from '../common/forms/Field';
 const PrintFactionField = ({control, scenarioId}) => {
   const {t} = useTranslation();
   const {field} = useController({control, name: 'factionId'});
-  const factions = useRecordsByField('factions', 'scenarioId', scenarioId);
+  const factions = useFactions(scenarioId);
   if (factions.length === 0) {
     return null;
   }
 
-  const options = [
-    {id: null, name: t('print.allRoles')},
-    ...sortFactions(factions),
-  ];
+  const options = [{id: null, name: t('print.allRoles')}, ...factions];
   return (
     <Field label={t('print.roles')}>
       <ChipRow>

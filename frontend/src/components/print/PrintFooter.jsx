@@ -17,7 +17,7 @@ const PrintFooter = ({isPrinting, hasNoRoles, error, onPrint, onCancel}) => {
 
   const renderNotice = () => {
     if (isOffline) {
-      return <Notice icon="cloud" message={t('common.needsConnection')} />;
+      return <Notice icon="plane" message={t('common.needsConnection')} />;
     }
     if (hasNoRoles) {
       return (
