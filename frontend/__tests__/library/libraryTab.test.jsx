@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {buildLibraryItem} from '../support/recordBuilders';
 import renderApp from '../support/renderApp';
+import {enterText, pressButton} from '../support/userActions';
 
 const libraryItems = [
   buildLibraryItem({type: 'npc', title: 'Mara Voss', tags: ['greywater']}),
@@ -38,8 +39,8 @@ describe('Library tab', () => {
   });
 
   it('filters by text, ignoring accents', async () => {
-    const {user} = await renderLibrary();
-    await user.paste(screen.getByLabelText('Filter 3 NPCs'), 'muller');
+    await renderLibrary();
+    await enterText('Filter 3 NPCs', 'muller');
     expect(getListedTitles()).toEqual(['Jörn Müller']);
   });
 
@@ -51,16 +52,16 @@ describe('Library tab', () => {
   });
 
   it('clears a filter that matches nothing', async () => {
-    const {user} = await renderLibrary();
-    await user.paste(screen.getByLabelText('Filter 3 NPCs'), 'dragon');
-    await user.press(screen.getByRole('button', {name: 'Clear filters'}));
+    await renderLibrary();
+    await enterText('Filter 3 NPCs', 'dragon');
+    await pressButton('Clear filters');
     expect(getListedTitles()).toHaveLength(3);
   });
 
   it('opens the editor from an empty tab', async () => {
     const {user} = await renderLibrary();
     await user.press(screen.getByRole('tab', {name: 'Handouts'}));
-    await user.press(screen.getByRole('button', {name: 'New handout'}));
+    await pressButton('New handout');
     expect(
       screen.getByRole('heading', {name: 'New handout'}),
     ).toBeOnTheScreen();

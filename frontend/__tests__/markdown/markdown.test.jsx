@@ -2,6 +2,7 @@ import {render, screen, userEvent} from '@testing-library/react-native';
 import times from 'lodash/times';
 import Markdown from '../../src/components/markdown/Markdown';
 import ThemeContext from '../../src/context/ThemeContext';
+import '../../src/i18n';
 
 const renderMarkdown = (text, props) =>
   render(

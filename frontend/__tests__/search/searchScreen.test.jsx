@@ -8,6 +8,7 @@ import {
   buildScenario,
 } from '../support/recordBuilders';
 import renderApp from '../support/renderApp';
+import {pressButton} from '../support/userActions';
 
 const scenario = buildScenario({title: 'Border Feud'});
 const role = buildRole({
@@ -76,9 +77,9 @@ describe('search results', () => {
   });
 
   it('expands a shortened group', async () => {
-    const {user} = await renderSearch('guard');
+    await renderSearch('guard');
     expect(screen.getAllByText(/^Guard \d$/)).toHaveLength(5);
-    await user.press(screen.getByRole('button', {name: 'Roles: Show all 7'}));
+    await pressButton('Roles: Show all 7');
     expect(screen.getAllByText(/^Guard \d$/)).toHaveLength(7);
   });
 
@@ -94,8 +95,8 @@ describe('search results', () => {
   });
 
   it('opens a match inside a scene at that scene', async () => {
-    const {user} = await renderSearch('door');
-    await user.press(screen.getByRole('button', {name: /Low Water/}));
+    await renderSearch('door');
+    await pressButton(/Low Water/);
     expect(await screen.findByText('Scene 2 of 2')).toBeOnTheScreen();
   });
 
@@ -107,15 +108,15 @@ describe('search results', () => {
 
 describe('search before typing', () => {
   it('lists an opened record as recent', async () => {
-    const {user} = await renderNpcDetail();
-    await user.press(screen.getByRole('button', {name: 'Search everything'}));
+    await renderNpcDetail();
+    await pressButton('Search everything');
     expect(getHeadings()).toEqual(['Recent']);
     expect(screen.getByText('Jörn Müller')).toBeOnTheScreen();
   });
 
   it('keeps a pin after a restart', async () => {
-    const {user, restartApp} = await renderNpcDetail();
-    await user.press(screen.getByRole('button', {name: 'Pin'}));
+    const {restartApp} = await renderNpcDetail();
+    await pressButton('Pin');
     await restartApp({routes: [{name: 'Search'}]});
     expect(getHeadings()).toEqual(['Pinned']);
   });

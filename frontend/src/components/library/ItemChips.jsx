@@ -5,7 +5,7 @@ import layout from '../../styles/base/layout';
 import {recordIcons} from '../../styles/tokens/icons';
 import Chip from '../common/Chip';
 
-const COLLAPSED_ITEM_COUNT = 8;
+const COLLAPSED_ITEM_COUNT = 4;
 
 /** Wrapping chips for `items`; a long list starts collapsed. */
 const ItemChips = ({items, getChipProps}) => {

@@ -1,20 +1,42 @@
+import differenceBy from 'lodash/differenceBy';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import useRecordReferences from '../../hooks/search/useRecordReferences';
-import {buildShortcutRows} from '../../utilities/search/searchRows';
+import useRecordMaps from '../../hooks/useRecordMaps';
 import EmptyState from '../common/EmptyState';
-import SearchRowList from './SearchRowList';
+import ScreenSectionList from '../common/screen/ScreenSectionList';
+import SearchResultRow from './SearchResultRow';
 
-/** The pinned and recent records, shown before anything is typed. */
+const NO_TERMS = [];
+
+/** The pinned and recent records that still exist, shown before anything is typed. */
 const SearchShortcuts = () => {
   const {t} = useTranslation();
-  const recordMaps = useSelector(state => state.records);
-  const pinned = useRecordReferences('pinnedRecords');
-  const recent = useRecordReferences('recentRecords');
+  const recordMaps = useRecordMaps();
+  const pinnedReferences = useRecordReferences('pinnedRecords').references;
+  const recentReferences = useRecordReferences('recentRecords').references;
+
+  const createSection = (sectionId, references) => ({
+    id: sectionId,
+    label: t(`search.groups.${sectionId}`),
+    items: references.filter(({entityType, id}) => recordMaps[entityType][id]),
+    renderItem: ({entityType, id}) => (
+      <SearchResultRow
+        entityType={entityType}
+        record={recordMaps[entityType][id]}
+        terms={NO_TERMS}
+      />
+    ),
+  });
 
   return (
-    <SearchRowList
-      rows={buildShortcutRows(recordMaps, pinned.references, recent.references)}
+    <ScreenSectionList
+      sections={[
+        createSection('pinned', pinnedReferences),
+        createSection(
+          'recent',
+          differenceBy(recentReferences, pinnedReferences, 'id'),
+        ),
+      ]}
       ListEmptyComponent={
         <EmptyState
           icon="magnifying-glass"

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
-import {useSelector} from 'react-redux';
 import {indexRecords} from '../../utilities/search/searchIndex';
+import useRecordMaps from '../useRecordMaps';
 
 const SLICE_DURATION_MS = 12;
 
@@ -9,7 +9,7 @@ const SLICE_DURATION_MS = 12;
  * Returns the latest fully indexed record maps, or null before the first pass.
  */
 const useIndexedRecords = () => {
-  const recordMaps = useSelector(state => state.records);
+  const recordMaps = useRecordMaps();
   const [indexedRecordMaps, setIndexedRecordMaps] = useState(null);
 
   useEffect(() => {

@@ -1,5 +1,4 @@
 import createThemedStyles from '../createThemedStyles';
-import {spacing} from '../tokens/spacing';
 import {fonts} from '../tokens/typography';
 
 export default createThemedStyles(colors => ({
@@ -8,5 +7,4 @@ export default createThemedStyles(colors => ({
     color: colors.highlight,
     backgroundColor: colors.highlightContainer,
   },
-  groupHeader: {paddingBottom: spacing.sm},
 }));
