@@ -1,4 +1,4 @@
-import {Circle, G, Path} from 'react-native-svg';
+import {Circle, Path} from 'react-native-svg';
 import useClusterAppearance from '../../hooks/graph/useClusterAppearance';
 import useTheme from '../../hooks/useTheme';
 
@@ -10,6 +10,9 @@ const NetworkLayer = ({projection, isDimmed}) => {
   const {colors} = useTheme();
   const {getClusterColor} = useClusterAppearance();
   const {clusters, edges, nodes} = projection;
+  // Set per shape, because group opacity costs an offscreen bitmap on Android.
+  const opacity = isDimmed ? DIMMED_OPACITY : 1;
+  const edgeOpacity = edges.length > DENSE_EDGE_COUNT ? 0.3 : 0.5;
   const edgePath = edges
     .map(
       ({source, target}) => `M${source.x} ${source.y}L${target.x} ${target.y}`,
@@ -17,7 +20,7 @@ const NetworkLayer = ({projection, isDimmed}) => {
     .join('');
 
   return (
-    <G opacity={isDimmed ? DIMMED_OPACITY : 1}>
+    <>
       {clusters.map(({id, x, y, radius}) => (
         <Circle
           key={id}
@@ -25,15 +28,15 @@ const NetworkLayer = ({projection, isDimmed}) => {
           cy={y}
           r={radius}
           fill={getClusterColor(id)}
-          fillOpacity={0.1}
+          fillOpacity={0.1 * opacity}
           stroke={getClusterColor(id)}
-          strokeOpacity={0.35}
+          strokeOpacity={0.35 * opacity}
         />
       ))}
       <Path
         d={edgePath}
         stroke={colors.textHint}
-        strokeOpacity={edges.length > DENSE_EDGE_COUNT ? 0.25 : 0.45}
+        strokeOpacity={edgeOpacity * opacity}
       />
       {nodes.map(({id, x, y, radius, clusterId}) => (
         <Circle
@@ -42,9 +45,10 @@ const NetworkLayer = ({projection, isDimmed}) => {
           cy={y}
           r={radius}
           fill={getClusterColor(clusterId)}
+          fillOpacity={opacity}
         />
       ))}
-    </G>
+    </>
   );
 };
 

@@ -8,6 +8,7 @@ import useItemSheet from '../../hooks/useItemSheet';
 import usePinAction from '../../hooks/usePinAction';
 import {recordIcons} from '../../styles/tokens/icons';
 import hasText from '../../utilities/hasText';
+import Badge from '../common/Badge';
 import EmptyState from '../common/EmptyState';
 import DetailActions from '../common/screen/DetailActions';
 import Screen from '../common/screen/Screen';
@@ -33,13 +34,27 @@ const PlotDetail = ({plot}) => {
   const [informedCast, uninformedCast] = partition(cast, ({plotPart}) =>
     hasText(plotPart.playerText),
   );
-  const renderItem = ({role, plotPart}) => (
-    <PlotPartRow
-      role={role}
-      plotPart={plotPart}
-      onHandOver={handOverSheet.openItem}
-    />
-  );
+  const castSection = {
+    id: 'cast',
+    label: t('plots.whoKnows'),
+    accessory: (
+      <Badge
+        icon="eye"
+        label={t('plots.informedCount', {
+          informedCount: informedCast.length,
+          roleCount: cast.length,
+        })}
+      />
+    ),
+    items: [...informedCast, ...uninformedCast],
+    renderItem: ({role, plotPart}) => (
+      <PlotPartRow
+        role={role}
+        plotPart={plotPart}
+        onHandOver={handOverSheet.openItem}
+      />
+    ),
+  };
 
   return (
     <Screen>
@@ -57,22 +72,7 @@ const PlotDetail = ({plot}) => {
       </ScreenHeader>
       <AutoLinkProvider targetId={plot.scenarioId}>
         <ScreenSectionList
-          sections={[
-            {
-              id: 'informed',
-              label: t('plots.whoKnows'),
-              icon: 'eye',
-              items: informedCast,
-              renderItem,
-            },
-            {
-              id: 'uninformed',
-              label: t('plots.whoIsNotTold'),
-              icon: 'eye-slash',
-              items: uninformedCast,
-              renderItem,
-            },
-          ]}
+          sections={[castSection]}
           ListHeaderComponent={
             <PlotOverview plot={plot} roleCount={cast.length} />
           }

@@ -7,7 +7,6 @@ import useIsOffline from '../../hooks/useIsOffline';
 import useOpenRecord from '../../hooks/useOpenRecord';
 import useRecord from '../../hooks/useRecord';
 import useRecordActions from '../../hooks/useRecordActions';
-import useStyles from '../../hooks/useStyles';
 import layout from '../../styles/base/layout';
 import plotStyles from '../../styles/components/plots';
 import hasText from '../../utilities/hasText';
@@ -20,7 +19,6 @@ import Markdown from '../markdown/Markdown';
 /** A role's part in a plot, with the version that its player is told. */
 const PlotPartRow = ({role, plotPart, onHandOver}) => {
   const {t} = useTranslation();
-  const styles = useStyles(plotStyles);
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const openRecord = useOpenRecord();
@@ -58,7 +56,11 @@ const PlotPartRow = ({role, plotPart, onHandOver}) => {
     <>
       <ListRow
         title={role.name}
-        subtitle={compact([faction?.name, role.playerName]).join(' · ')}
+        subtitle={
+          isWritten
+            ? compact([faction?.name, role.playerName]).join(' · ')
+            : t('plots.part.notTold')
+        }
         leading={<RoleAvatar role={role} />}
         onPress={() => openRecord('roles', role)}
         accessory={
@@ -82,7 +84,7 @@ const PlotPartRow = ({role, plotPart, onHandOver}) => {
         }
       />
       {isWritten && (
-        <View style={styles.partText}>
+        <View style={plotStyles.partText}>
           <Markdown text={plotPart.playerText} />
         </View>
       )}

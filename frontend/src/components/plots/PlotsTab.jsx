@@ -8,10 +8,12 @@ import filterRecords from '../../utilities/search/filterRecords';
 import {sortByTitle} from '../../utilities/sortRecords';
 import FloatingButton from '../common/FloatingButton';
 import NoMatches from '../common/NoMatches';
-import ScreenSectionList from '../common/screen/ScreenSectionList';
+import ScreenList from '../common/screen/ScreenList';
 import SearchField from '../common/SearchField';
+import SectionHeader from '../common/SectionHeader';
+import ImportSpreadsheetButton from '../scenarios/ImportSpreadsheetButton';
 import TabEmptyState from '../scenarios/TabEmptyState';
-import PlotRow from './PlotRow';
+import PlotCard from './PlotCard';
 
 const PlotsTab = ({scenarioId}) => {
   const {t} = useTranslation();
@@ -31,8 +33,9 @@ const PlotsTab = ({scenarioId}) => {
         title={t('plots.empty.title')}
         message={t('plots.empty.message')}
         actionLabel={t('plots.new')}
-        onAction={createPlot}
-      />
+        onAction={createPlot}>
+        <ImportSpreadsheetButton importType="plot" scenarioId={scenarioId} />
+      </TabEmptyState>
     );
   }
   return (
@@ -44,15 +47,22 @@ const PlotsTab = ({scenarioId}) => {
           placeholder={t('plots.search')}
         />
       </View>
-      <ScreenSectionList
-        sections={[
-          {
-            id: 'plots',
-            label: t('plots.count', {count: matchingPlots.length}),
-            items: matchingPlots,
-            renderItem: plot => <PlotRow plot={plot} />,
-          },
-        ]}
+      <ScreenList
+        data={matchingPlots}
+        renderItem={({item}) => (
+          <View style={layout.listItem}>
+            <PlotCard plot={item} />
+          </View>
+        )}
+        ListHeaderComponent={
+          matchingPlots.length > 0 && (
+            <View style={layout.listHeader}>
+              <SectionHeader
+                label={t('plots.count', {count: matchingPlots.length})}
+              />
+            </View>
+          )
+        }
         ListEmptyComponent={<NoMatches onClearFilters={() => setQuery('')} />}
       />
       <FloatingButton label={t('plots.new')} onPress={createPlot} />

@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import layout from '../../styles/base/layout';
+import relationshipStyles from '../../styles/components/relationships';
 import TextField from '../common/forms/TextField';
 import DirectionHeading from './DirectionHeading';
 
 const DirectionFields = ({control, source, target}) => {
   const {t} = useTranslation();
   return (
-    <View style={layout.stack}>
+    <View style={relationshipStyles.directionFields}>
       <DirectionHeading source={source} target={target} />
       <TextField
         control={control}

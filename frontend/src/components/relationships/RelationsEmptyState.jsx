@@ -5,6 +5,7 @@ import {recordIcons} from '../../styles/tokens/icons';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
 import ScreenScrollView from '../common/screen/ScreenScrollView';
+import ImportSpreadsheetButton from '../scenarios/ImportSpreadsheetButton';
 import NewRelationshipButton from './NewRelationshipButton';
 
 const RelationsEmptyState = ({scenarioId, roles}) => {
@@ -33,6 +34,10 @@ const RelationsEmptyState = ({scenarioId, roles}) => {
             onPress={() => navigation.push('RoleEditor', {scenarioId})}
           />
         )}
+        <ImportSpreadsheetButton
+          importType={hasRoles ? 'relationship' : 'role'}
+          scenarioId={scenarioId}
+        />
       </EmptyState>
     </ScreenScrollView>
   );

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import useStyles from '../../hooks/useStyles';
-import graphStyles from '../../styles/components/graph';
+import relationshipStyles from '../../styles/components/relationships';
 import Chip from '../common/Chip';
 import ChipRow from '../common/ChipRow';
 import IconButton from '../common/IconButton';
@@ -9,12 +8,11 @@ import IconButton from '../common/IconButton';
 /** The faction chips of a useFactionFilter result, and the graph/list switch. */
 const RelationsToolbar = ({factionFilter, isListView, onToggleView}) => {
   const {t} = useTranslation();
-  const styles = useStyles(graphStyles);
   const {options, selectedIds, isSingleChoice, toggleOption} = factionFilter;
 
   return (
-    <View style={styles.toolbar}>
-      <View style={styles.factionChips}>
+    <View style={relationshipStyles.toolbar}>
+      <View style={relationshipStyles.factionChips}>
         <ChipRow>
           {options.map(option => (
             <Chip

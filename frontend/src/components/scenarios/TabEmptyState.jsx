@@ -5,7 +5,14 @@ import EmptyState from '../common/EmptyState';
 import ScreenScrollView from '../common/screen/ScreenScrollView';
 
 /** A scenario tab without records, with the button that creates the first one. */
-const TabEmptyState = ({entityType, title, message, actionLabel, onAction}) => {
+const TabEmptyState = ({
+  entityType,
+  title,
+  message,
+  actionLabel,
+  onAction,
+  children,
+}) => {
   const isOffline = useIsOffline();
   return (
     <ScreenScrollView>
@@ -19,6 +26,7 @@ const TabEmptyState = ({entityType, title, message, actionLabel, onAction}) => {
           isDisabled={isOffline}
           onPress={onAction}
         />
+        {children}
       </EmptyState>
     </ScreenScrollView>
   );

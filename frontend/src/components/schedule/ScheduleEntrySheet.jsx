@@ -5,10 +5,9 @@ import useRecordActions from '../../hooks/useRecordActions';
 import {formatOffset} from '../../utilities/schedule/gameTime';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
-import RowGroup from '../common/RowGroup';
 import Sheet from '../common/sheets/Sheet';
 import SheetRecordActions from '../common/sheets/SheetRecordActions';
-import PlotRow from '../plots/PlotRow';
+import PlotCard from '../plots/PlotCard';
 import ProseCard from '../scenarios/ProseCard';
 
 const ScheduleEntrySheet = ({entry, onSetClock, isVisible, onClose}) => {
@@ -52,11 +51,7 @@ const ScheduleEntrySheet = ({entry, onSetClock, isVisible, onClose}) => {
         icon="lock"
         text={entry.organizerNotes}
       />
-      {plot && (
-        <RowGroup>
-          <PlotRow plot={plot} />
-        </RowGroup>
-      )}
+      {plot && <PlotCard plot={plot} />}
     </Sheet>
   );
 };

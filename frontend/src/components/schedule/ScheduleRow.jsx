@@ -10,7 +10,7 @@ import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import SectionHeader from '../common/SectionHeader';
 import Touchable from '../common/Touchable';
-import PlotAvatars from './PlotAvatars';
+import PlotAvatars from '../plots/PlotAvatars';
 
 const formatCountdown = (t, remainingMinutes) => {
   const {hours, minutes} = splitOffset(remainingMinutes);
@@ -36,13 +36,11 @@ const ScheduleRow = ({row, elapsedMinutes, onPress}) => {
         </View>
       )}
       <View style={styles.row}>
-        <View
-          aria-hidden
-          style={[styles.timeColumn, !isGroupStart && styles.repeatedTime]}>
+        <View aria-hidden style={styles.timeColumn}>
           <AppText variant="label" color={isNow ? 'accent' : 'textHint'}>
             {time}
           </AppText>
-          {isNow && (
+          {isNow && isGroupStart && (
             <AppText variant="caption" color="accent">
               {t('schedule.status.now')}
             </AppText>

@@ -64,8 +64,8 @@ const useGraphViewport = canvasSize => {
     gesture: Gesture.Simultaneous(panGesture, pinchGesture),
     gestureStyle,
     drawingStyle,
-    zoomBy: (factor, focalPoint = {x: 0, y: 0}) =>
-      replaceViewport(zoomViewport(viewport, factor, focalPoint)),
+    zoomBy: factor =>
+      replaceViewport(zoomViewport(viewport, factor, {x: 0, y: 0})),
     resetViewport: () => replaceViewport(INITIAL_VIEWPORT),
   };
 };

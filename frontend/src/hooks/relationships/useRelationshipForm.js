@@ -69,6 +69,7 @@ const useRelationshipForm = ({source, target, isNpc}) => {
     targetRoleId: isNpc ? null : target.id,
     targetNpcId: isNpc ? target.id : null,
   });
+  // Unused for an NPC, which cannot be the source of a relationship.
   const incomingForm = useDirectionForm(source.scenarioId, {
     sourceRoleId: target.id,
     targetRoleId: source.id,

@@ -3,15 +3,6 @@ import createThemedStyles from '../createThemedStyles';
 import {sizes, spacing} from '../tokens/spacing';
 
 export default createThemedStyles(colors => ({
-  toolbar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingRight: sizes.screenMargin,
-    paddingBottom: spacing.sm,
-  },
-  // Offsets the negative margins of ChipRow, which then ends at the view switch.
-  factionChips: {flex: 1, paddingHorizontal: sizes.screenMargin},
   container: {flex: 1, gap: spacing.md, paddingHorizontal: sizes.screenMargin},
   canvas: {...getSurfaceStyle(colors), flex: 1, overflow: 'hidden'},
   layer: {
@@ -20,7 +11,7 @@ export default createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  drawing: {flexShrink: 0, pointerEvents: 'none', userSelect: 'none'},
+  drawing: {flexShrink: 0, pointerEvents: 'none'},
   footerBesideButton: {marginRight: sizes.floatingButton + spacing.md},
   zoomButtons: {flexDirection: 'row'},
 }));

@@ -15,7 +15,7 @@ export default createThemedStyles(colors => ({
   entry: {
     ...getSurfaceStyle(colors, 0),
     flex: 1,
-    gap: 2,
+    gap: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderTopWidth: 0,
@@ -33,14 +33,5 @@ export default createThemedStyles(colors => ({
   currentEntry: {
     backgroundColor: colors.accentContainer,
     borderColor: colors.primary,
-  },
-  // Keeps the width of the time, so that a group stays aligned at large text sizes.
-  repeatedTime: {opacity: 0},
-  avatars: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingTop: spacing.xs,
   },
 }));

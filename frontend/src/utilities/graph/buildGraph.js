@@ -7,7 +7,7 @@ import {buildConnections} from '../relationships/connections';
 /** Above this role count, the graph shows one faction at a time. */
 export const MAX_OVERVIEW_ROLE_COUNT = 150;
 /** Bounds the duration of one layout tick, whatever the size of a faction. */
-export const MAX_NODE_COUNT = 250;
+const MAX_NODE_COUNT = 250;
 export const UNASSIGNED_CLUSTER_ID = 'unassigned';
 
 const buildEdges = (roles, relationships) => {

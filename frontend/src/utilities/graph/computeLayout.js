@@ -14,16 +14,21 @@ import {getBoundingBox, getDistance, getSpiralPoint} from './geometry';
 /** The distance between adjacent nodes, in layout units. */
 export const NODE_SPACING = 30;
 
-const SPIRAL_SPACING = NODE_SPACING * 0.54;
+const SPIRAL_SPACING = NODE_SPACING / 2;
 const CLUSTER_PADDING = 14;
 const CLUSTER_MARGIN = 12;
+/** Leaves room for a label beside a cluster of one or two nodes. */
+const MIN_OUTER_RADIUS = 46;
 const ASPECT_RATIO = 0.72;
-const PACKING_DENSITY = 0.62;
+const PACKING_DENSITY = 0.66;
 const CLUSTER_TICK_COUNT = 120;
 const NODE_TICK_COUNT = 50;
 
 const getInnerRadius = cluster =>
   SPIRAL_SPACING * Math.sqrt(cluster.nodeCount - 1);
+
+const getOuterRadius = cluster =>
+  Math.max(cluster.radius + CLUSTER_MARGIN, MIN_OUTER_RADIUS);
 
 const createSimulation = (bodies, tickCount) =>
   forceSimulation(bodies)
@@ -36,7 +41,6 @@ function* positionClusters(graph) {
     ...cluster,
     radius: getInnerRadius(cluster) + CLUSTER_PADDING,
   }));
-  const getOuterRadius = cluster => cluster.radius + CLUSTER_MARGIN;
   const area = sumBy(
     clusters,
     cluster => Math.PI * getOuterRadius(cluster) ** 2,
@@ -87,9 +91,9 @@ function* positionNodes(graph, clusters) {
       forceLink(links)
         .id(node => node.id)
         .distance(NODE_SPACING)
-        .strength(0.08),
+        .strength(0.05),
     )
-    .force('collide', forceCollide(NODE_SPACING / 2));
+    .force('collide', forceCollide(NODE_SPACING / 2).iterations(2));
 
   for (let tick = 0; tick < NODE_TICK_COUNT; tick += 1) {
     simulation.tick();

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import truncate from 'lodash/truncate';
 import {containsBox, createBox, intersectsBox} from './geometry';
 
@@ -12,14 +13,20 @@ const CHARACTER_WIDTH = LABEL_FONT_SIZE * 0.6;
 const getCircleBox = circle => createBox(circle, circle.radius * 2);
 
 /** Lists the label positions above, below, right and left of a named circle. */
-const listCandidates = ({id, name, x, y, radius}) => {
+const listCandidates = ({id, name, x, y, radius}, visibleBox) => {
   const text = truncate(name, {length: MAX_LABEL_LENGTH, omission: '…'});
   const width = text.length * CHARACTER_WIDTH;
   const offsetX = radius + LABEL_GAP + width / 2;
   const offsetY = radius + LABEL_GAP + LABEL_HEIGHT / 2;
+  const margin = width / 2 + LABEL_GAP;
+  const clampedX = clamp(
+    x,
+    visibleBox.left + margin,
+    visibleBox.right - margin,
+  );
   return [
-    {x, y: y - offsetY},
-    {x, y: y + offsetY},
+    {x: clampedX, y: y - offsetY},
+    {x: clampedX, y: y + offsetY},
     {x: x + offsetX, y},
     {x: x - offsetX, y},
   ].map(center => ({
@@ -43,7 +50,9 @@ const createLabelPlacer = visibleBox => {
 
   /** Returns the label of `circle`, or undefined if no position is free. */
   const placeLabel = circle => {
-    const label = listCandidates(circle).find(({box}) => isBoxFree(box));
+    const label = listCandidates(circle, visibleBox).find(({box}) =>
+      isBoxFree(box),
+    );
     if (label) {
       occupiedBoxes.push(label.box);
     }
@@ -51,6 +60,7 @@ const createLabelPlacer = visibleBox => {
   };
 
   return {
+    isCircleVisible,
     placeLabel,
     /** Returns the labels that fit; earlier circles have priority. */
     placeLabels: circles =>

@@ -6,7 +6,7 @@ const FOCUSED_RADIUS = 12;
 const NEIGHBOUR_RADIUS = 7;
 const EXTERNAL_CLEARANCE = 16;
 const SPIRAL_SPACING = 20;
-const FIRST_SPIRAL_INDEX = 14;
+const FIRST_SPIRAL_INDEX = 20;
 const LAST_SPIRAL_INDEX = 400;
 
 /** Positions `neighbours` on the free points of a spiral around `center`. */
@@ -37,16 +37,18 @@ const placeExternalNeighbours = (neighbours, center, labelPlacer) => {
 };
 
 /**
- * Positions and labels the node `focusedId` and its neighbours. A neighbour in
- * the projection keeps its position. An external one (an NPC, or a role that is
- * filtered out) gets a free position nearby, and is omitted when none is left.
+ * Positions and labels the node `focusedId` and its neighbours. A visible
+ * neighbour keeps its position. An external one (an NPC, or a role that is
+ * filtered out or outside the canvas) gets a free position nearby, and is
+ * omitted when none is left.
  */
 const placeNeighbours = (projection, focusedId, neighbours) => {
   const {nodesById, visibleBox} = projection;
+  const labelPlacer = createLabelPlacer(visibleBox);
   const center = {...nodesById[focusedId], radius: FOCUSED_RADIUS};
   const [internalNeighbours, externalNeighbours] = partition(
     neighbours,
-    neighbour => neighbour.id in nodesById,
+    ({id}) => id in nodesById && labelPlacer.isCircleVisible(nodesById[id]),
   );
   const internalNodes = internalNeighbours.map(neighbour => {
     const node = nodesById[neighbour.id];
@@ -57,7 +59,6 @@ const placeNeighbours = (projection, focusedId, neighbours) => {
     };
   });
 
-  const labelPlacer = createLabelPlacer(visibleBox);
   labelPlacer.reserveCircles([center, ...internalNodes]);
   const internalLabels = labelPlacer.placeLabels([center, ...internalNodes]);
   const external = placeExternalNeighbours(

@@ -1,7 +1,7 @@
 import createLabelPlacer from './createLabelPlacer';
 
 /** Below this node spacing, in points, only the clusters are labelled. */
-const MIN_LABELLED_NODE_SPACING = 38;
+const MIN_LABELLED_NODE_SPACING = 44;
 
 /**
  * Labels the clusters of a projected layout, then as many nodes as fit without

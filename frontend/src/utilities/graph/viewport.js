@@ -5,7 +5,7 @@
  * @typedef {{x: number, y: number, scale: number}} Viewport
  */
 
-export const MIN_SCALE = 1;
+const MIN_SCALE = 1;
 export const MAX_SCALE = 6;
 
 /** @type {Viewport} */

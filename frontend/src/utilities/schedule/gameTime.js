@@ -1,5 +1,4 @@
-export const MINUTES_PER_HOUR = 60;
-
+const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const SECONDS_PER_MINUTE = 60;
 
