@@ -1,9 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {useDispatch, useSelector, useStore} from 'react-redux';
 import {selectIsSignedIn} from '../store/sessionSlice';
 import {loadDeviceState} from '../store/sessionThunks';
+import {deleteTemporaryFiles} from '../store/storageThunks';
 import {connectionLost, selectIsOffline} from '../store/syncSlice';
 import {syncRecords} from '../store/syncThunks';
 import getRetryDelay from '../utilities/getRetryDelay';
@@ -38,10 +39,17 @@ const useAppLifecycle = () => {
   const isLoading = useSelector(state => state.session.status === 'loading');
   const isSignedIn = useSelector(selectIsSignedIn);
   const failureCount = useSelector(state => state.sync.failureCount);
+  const [loadError, setLoadError] = useState(null);
+
+  // Unreadable storage goes to the error boundary, which offers a restart.
+  if (loadError) {
+    throw loadError;
+  }
 
   useEffect(() => {
     if (isLoading) {
-      dispatch(loadDeviceState());
+      dispatch(loadDeviceState()).catch(setLoadError);
+      dispatch(deleteTemporaryFiles());
     }
   }, [dispatch, isLoading]);
 

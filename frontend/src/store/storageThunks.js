@@ -13,3 +13,9 @@ export const attemptStorageWrite = writeToStorage => async dispatch => {
     return false;
   }
 };
+
+/** Deletes the shared and picked files that earlier runs of the app left. */
+export const deleteTemporaryFiles =
+  () =>
+  (dispatch, getState, {deviceServices}) =>
+    deviceServices.deleteTemporaryFiles();

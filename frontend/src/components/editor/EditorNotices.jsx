@@ -1,10 +1,23 @@
 import {useTranslation} from 'react-i18next';
+import useDialogs from '../../hooks/useDialogs';
 import useSyncStatus from '../../hooks/useSyncStatus';
 import Notice from '../common/Notice';
 
 const EditorNotices = ({recordForm}) => {
   const {t} = useTranslation();
   const {isOffline, isStorageFull} = useSyncStatus();
+  const {requestConfirmation} = useDialogs();
+
+  const confirmDiscard = async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('editor.discard.title'),
+      confirmLabel: t('editor.discard.confirm'),
+      cancelLabel: t('editor.keepEditing'),
+    });
+    if (isConfirmed) {
+      recordForm.discardChanges();
+    }
+  };
 
   return (
     <>
@@ -30,7 +43,7 @@ const EditorNotices = ({recordForm}) => {
           icon="clock-rotate-left"
           message={t('editor.restored')}
           actionLabel={t('editor.discardRestored')}
-          onAction={recordForm.discardChanges}
+          onAction={confirmDiscard}
         />
       )}
     </>

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import {formatFieldValue} from '../../utilities/fieldValueText';
+import useRecordMaps from '../useRecordMaps';
 
 /** Returns `formatValue(value)`, which renders any field value as text. */
 const useFieldValueFormat = () => {
   const {t} = useTranslation();
-  const recordMaps = useSelector(state => state.records);
+  const recordMaps = useRecordMaps();
   return value => formatFieldValue(value, {recordMaps, t});
 };
 

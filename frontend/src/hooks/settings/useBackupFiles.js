@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
@@ -16,6 +17,7 @@ const useBackupFiles = () => {
   const {backupFiles, shareFile} = useDeviceServices();
   const {requestConfirmation} = useDialogs();
   const {isFirstSyncPending} = useSyncStatus();
+  const isFocused = useIsFocused();
   const showErrorToast = useErrorToast();
   const [fileNames, setFileNames] = useState([]);
   const [restoringFileName, setRestoringFileName] = useState(null);
@@ -24,10 +26,10 @@ const useBackupFiles = () => {
     setFileNames((await backupFiles.list()).sort().reverse());
   }, [backupFiles]);
 
-  // A new backup file is always followed by a first sync.
+  // A first sync follows each new file, and another screen can remove one.
   useEffect(() => {
     loadFileNames().catch(showErrorToast);
-  }, [isFirstSyncPending, loadFileNames, showErrorToast]);
+  }, [isFirstSyncPending, isFocused, loadFileNames, showErrorToast]);
 
   const restoreBackup = async fileName => {
     setRestoringFileName(fileName);

@@ -4,7 +4,6 @@ import chunk from 'lodash/chunk';
 // Small enough that parsing or serializing one batch does not block input.
 const BATCH_SIZE = 200;
 
-// A named database: the default one is limited to 6 MB on Android.
 export const storage = createAsyncStorage('plotlantern');
 
 const parseValue = text => {

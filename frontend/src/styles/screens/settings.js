@@ -6,13 +6,12 @@ export default StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    rowGap: spacing.sm,
+    rowGap: spacing.md,
+    paddingVertical: spacing.xxl,
+    paddingHorizontal: spacing.sm,
   },
   codeGroup: {
-    minWidth: '40%',
-    fontSize: 20,
-    lineHeight: 28,
-    letterSpacing: 3,
+    minWidth: '20%',
     fontVariant: ['tabular-nums'],
   },
 });
