@@ -38,6 +38,9 @@ class SpreadsheetImportSerializer(CamelCaseSerializer):
     file = serializers.FileField(allow_empty_file=True)
     entity_type = serializers.ChoiceField(list(SCHEMAS))
     scenario_id = serializers.UUIDField(required=False)
+    sheet_index = serializers.IntegerField(
+        min_value=0, required=False, help_text="By default, the sheet with the most known headers."
+    )
     column_mapping = JsonFormField(
         serializers.ListField(child=serializers.CharField(allow_null=True)),
         required=False,
@@ -112,6 +115,8 @@ class SpreadsheetColumnSerializer(CamelCaseSerializer):
 class SpreadsheetReportSerializer(ImportSummarySerializer):
     """What a spreadsheet import changed or, with `dryRun`, would change."""
 
+    sheet_names = serializers.ListField(child=serializers.CharField())
+    sheet_index = serializers.IntegerField()
     columns = SpreadsheetColumnSerializer(many=True)
     field_names = serializers.ListField(child=serializers.CharField())
     missing_field_names = serializers.ListField(child=serializers.CharField())

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.imports.uploads import post_spreadsheet
+from tests.imports.uploads import build_workbook, post_spreadsheet
 
 
 @pytest.mark.parametrize(
@@ -80,6 +80,16 @@ def test_row_filter_keeps_rows_with_the_chosen_values(import_table, list_values)
     assert list_values("roles", "name") == ["Bram", "Edda", "Wren"]
 
 
+def test_sheet_with_known_headers_is_read(import_table, list_values):
+    import_table(build_workbook([["Read me"], ["Ask Jo"]], [["Name"], ["Edda"]]))
+    assert list_values("roles", "name") == ["Edda"]
+
+
+def test_sheet_index_selects_the_sheet(import_table, list_values):
+    import_table(build_workbook([["Name"], ["Edda"]], [["Name"], ["Oren"]]), sheetIndex=1)
+    assert list_values("roles", "name") == ["Oren"]
+
+
 def test_preview_describes_each_column(import_table):
     assert import_table("Name,Cast\nEdda,yes\nOren,no\nBram,YES", dryRun=True)["columns"][1] == {
         "header": "Cast",
@@ -113,6 +123,7 @@ def test_import_past_the_role_limit_saves_nothing(import_table, list_values, mon
         ("columnMapping", ["ownerId"]),
         ("rowFilter", {"columnIndex": 1, "values": []}),
         ("rowFilter", [1]),
+        ("sheetIndex", 1),
     ],
 )
 def test_invalid_option_is_a_field_error(import_table, option_name, value):

@@ -4,12 +4,14 @@ import zipfile
 import pytest
 
 from apps.common.errors import ApiError
+from apps.imports.spreadsheets.readers import list_sheets
 from apps.imports.spreadsheets.table import read_table
 from tests.imports.uploads import build_workbook, build_zip
 
 
 def read_cells(content):
-    table = read_table(content.encode() if isinstance(content, str) else content, {"name", "goals"})
+    [sheet] = list_sheets(content.encode() if isinstance(content, str) else content)
+    table = read_table(sheet, {"name", "goals"})
     return [table.headers, *(row.cells for row in table.rows)]
 
 
@@ -60,7 +62,8 @@ def test_short_row_is_padded():
 
 
 def test_row_numbers_count_empty_rows_but_not_line_breaks_in_cells():
-    table = read_table(b'Cast\nName,Goals\nEdda,"Win\nFlee"\n\nOren,Win', {"name"})
+    [sheet] = list_sheets(b'Cast\nName,Goals\nEdda,"Win\nFlee"\n\nOren,Win')
+    table = read_table(sheet, {"name"})
     assert [row.number for row in table.rows] == [3, 5]
 
 

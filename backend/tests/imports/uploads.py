@@ -36,10 +36,12 @@ def build_zip(contents_by_path, compression=zipfile.ZIP_DEFLATED):
     return output.getvalue()
 
 
-def build_workbook(rows):
-    workbook = Workbook()
-    for row in rows:
-        workbook.active.append(row)
+def build_workbook(*rows_per_sheet):
+    workbook = Workbook(write_only=True)
+    for rows in rows_per_sheet:
+        worksheet = workbook.create_sheet()
+        for row in rows:
+            worksheet.append(row)
     output = io.BytesIO()
     workbook.save(output)
     return output.getvalue()

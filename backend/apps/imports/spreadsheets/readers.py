@@ -3,7 +3,11 @@
 import csv
 import datetime
 import io
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from functools import partial
+from typing import Any
 from xml.etree.ElementTree import ParseError
 
 import clevercsv
@@ -26,10 +30,24 @@ WORKBOOK_ERRORS = (*ARCHIVE_ERRORS, ParseError, LookupError, OSError, TypeError)
 csv.field_size_limit(MAX_UPLOAD_BYTES)
 
 
-def read_rows(content: bytes) -> Iterator[list[str]]:
-    if content.startswith(ZIP_SIGNATURE):
-        return read_workbook_rows(content)
-    return read_delimited_rows(decode_text(content))
+@dataclass(frozen=True)
+class Sheet:
+    name: str
+    read_rows: Callable[[], Iterator[list[str]]]
+
+
+def list_sheets(content: bytes) -> list[Sheet]:
+    """Return the visible worksheets of a workbook, or one unnamed sheet for a text file."""
+    if not content.startswith(ZIP_SIGNATURE):
+        return [Sheet("", partial(read_delimited_rows, decode_text(content)))]
+    with translate_workbook_errors(), open_archive(content):
+        # With `data_only`, a formula gives its stored result.
+        workbook = openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True)
+    return [
+        Sheet(worksheet.title, partial(read_worksheet_rows, worksheet))
+        for worksheet in workbook.worksheets
+        if worksheet.sheet_state == "visible"
+    ]
 
 
 def read_delimited_rows(text: str) -> Iterator[list[str]]:
@@ -49,16 +67,18 @@ def read_delimited_rows(text: str) -> Iterator[list[str]]:
         raise InvalidQuotingError(row_number) from error
 
 
-def read_workbook_rows(content: bytes) -> Iterator[list[str]]:
-    """Yield the rows of the first visible worksheet; a formula gives its cached result."""
-    try:
-        with open_archive(content):
-            workbook = openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True)
-        worksheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
-        # Some programs store wrong dimensions, which would hide rows and columns.
-        worksheets[0].reset_dimensions()
-        for values in worksheets[0].iter_rows(values_only=True):
+def read_worksheet_rows(worksheet: Any) -> Iterator[list[str]]:
+    # Some programs store wrong dimensions, which would hide rows and columns.
+    worksheet.reset_dimensions()
+    with translate_workbook_errors():
+        for values in worksheet.iter_rows(values_only=True):
             yield [format_cell_value(value) for value in values]
+
+
+@contextmanager
+def translate_workbook_errors() -> Iterator[None]:
+    try:
+        yield
     except WORKBOOK_ERRORS as error:
         raise UnreadableFileError(f"file is not a valid xlsx workbook: {error}") from error
 

@@ -18,9 +18,10 @@ from apps.imports.spreadsheets.mapping import (
     list_missing_fields,
     map_columns,
 )
+from apps.imports.spreadsheets.readers import Sheet, list_sheets
 from apps.imports.spreadsheets.row_filter import RowFilter, filter_rows, list_filter_options
 from apps.imports.spreadsheets.schemas import SCHEMAS
-from apps.imports.spreadsheets.table import Row, Table, read_table
+from apps.imports.spreadsheets.table import Row, Table, detect_sheet_index, read_table
 from apps.profiles.models import Profile
 from apps.scenarios.models import Scenario
 from apps.scenarios.services import check_role_limit
@@ -38,13 +39,17 @@ def import_spreadsheet(
     *,
     entity_type: str,
     scenario_id: UUID | None = None,
+    sheet_index: int | None = None,
     column_mapping: ColumnMapping | None = None,
     row_filter: RowFilter | None = None,
     dry_run: bool = False,
 ) -> dict[str, Any]:
     """Import `content`, and return the values of `SpreadsheetReportSerializer`."""
     schema = SCHEMAS[entity_type]
-    table = read_table(content, schema.known_header_keys)
+    sheets = list_sheets(content)
+    if sheet_index is None:
+        sheet_index = detect_sheet_index(sheets, schema.known_header_keys)
+    table = read_table(get_sheet(sheets, sheet_index), schema.known_header_keys)
     columns = map_columns(schema, table.headers, column_mapping)
     rows = filter_rows(table, row_filter)
     with begin_import(profile, dry_run=dry_run) as revision:
@@ -53,6 +58,8 @@ def import_spreadsheet(
         summary = importer.plan.apply_changes(revision)
         check_role_limit(profile)
     return summary | {
+        "sheet_names": [sheet.name for sheet in sheets],
+        "sheet_index": sheet_index,
         "columns": describe_columns(table, columns, rows),
         "field_names": list(schema.headers_by_field),
         "missing_field_names": list_missing_fields(
@@ -64,6 +71,13 @@ def import_spreadsheet(
         "faction_count": importer.count_factions(),
         "skipped_rows": skipped_rows,
     }
+
+
+def get_sheet(sheets: list[Sheet], sheet_index: int) -> Sheet:
+    if sheet_index >= len(sheets):
+        message = f"sheetIndex {sheet_index} is out of range for {len(sheets)} sheets."
+        raise ValidationError({"sheetIndex": message})
+    return sheets[sheet_index]
 
 
 def create_importer(scope: ImportScope) -> RowImporter:

@@ -8,7 +8,7 @@ from itertools import chain, islice, zip_longest
 from apps.imports.errors import EmptyFileError, LimitExceededError
 from apps.imports.limits import MAX_COLUMN_COUNT, MAX_ROW_COUNT, MAX_SCANNED_CELL_COUNT
 from apps.imports.spreadsheets.headers import get_header_key
-from apps.imports.spreadsheets.readers import read_rows
+from apps.imports.spreadsheets.readers import Sheet
 from apps.imports.text import HTML_LINE_BREAK, collapse_whitespace, normalize_text
 
 HEADER_SEARCH_ROW_COUNT = 10
@@ -35,12 +35,23 @@ class Table:
     rows: list[Row]
 
 
-def read_table(content: bytes, known_header_keys: Collection[str]) -> Table:
-    rows = read_nonempty_rows(content)
+def detect_sheet_index(sheets: Sequence[Sheet], known_header_keys: Collection[str]) -> int:
+    """Return the index of the first sheet with the best header row."""
+
+    def get_sheet_score(index: int) -> tuple[int, bool]:
+        leading_rows = islice(sheets[index].read_rows(), HEADER_SEARCH_ROW_COUNT)
+        scores = (score_header_row(cells, known_header_keys) for cells in leading_rows)
+        return max(scores, default=(-1, False))
+
+    return max(range(len(sheets)), key=get_sheet_score, default=0)
+
+
+def read_table(sheet: Sheet, known_header_keys: Collection[str]) -> Table:
+    rows = read_nonempty_rows(sheet)
     leading_rows = list(islice(rows, HEADER_SEARCH_ROW_COUNT))
     if not leading_rows:
         raise EmptyFileError("file has no rows")
-    header_row = detect_header_row(leading_rows, known_header_keys)
+    header_row = max(leading_rows, key=lambda row: score_header_row(row.cells, known_header_keys))
     data_rows = collect_data_rows(chain(leading_rows, rows), header_row)
     return Table(
         header_row_number=header_row.number,
@@ -49,10 +60,10 @@ def read_table(content: bytes, known_header_keys: Collection[str]) -> Table:
     )
 
 
-def read_nonempty_rows(content: bytes) -> Iterator[Row]:
+def read_nonempty_rows(sheet: Sheet) -> Iterator[Row]:
     """Yield rows without their trailing empty cells, numbered as a spreadsheet shows them."""
     scanned_cell_count = 0
-    for row_number, cells in enumerate(read_rows(content), start=1):
+    for row_number, cells in enumerate(sheet.read_rows(), start=1):
         scanned_cell_count += max(len(cells), 1)
         if scanned_cell_count > MAX_SCANNED_CELL_COUNT:
             raise LimitExceededError("too_many_rows", "row count with empty rows", MAX_ROW_COUNT)
@@ -64,14 +75,10 @@ def read_nonempty_rows(content: bytes) -> Iterator[Row]:
             yield Row(row_number, cells)
 
 
-def detect_header_row(rows: Sequence[Row], known_header_keys: Collection[str]) -> Row:
-    """Return the first row with the most known headers, preferring rows of several cells."""
-
-    def get_score(row: Row) -> tuple[int, bool]:
-        header_keys = {get_header_key(cell) for cell in row.cells if cell}
-        return len(header_keys.intersection(known_header_keys)), len(header_keys) > 1
-
-    return max(rows, key=get_score)
+def score_header_row(cells: list[str], known_header_keys: Collection[str]) -> tuple[int, bool]:
+    """Rank a row by its known headers, then by having several cells, which a title lacks."""
+    header_keys = {get_header_key(cell) for cell in cells[:MAX_COLUMN_COUNT] if cell}
+    return len(header_keys.intersection(known_header_keys)), len(header_keys) > 1
 
 
 def collect_data_rows(rows: Iterable[Row], header_row: Row) -> list[Row]:

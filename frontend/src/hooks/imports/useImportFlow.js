@@ -33,6 +33,7 @@ const useImportFlow = ({postImport, pickerOptions, initialRequest = {}}) => {
   const selectFiles = files =>
     updateRequest({
       files,
+      sheetIndex: null,
       columnMapping: null,
       rowFilter: null,
       typeMapping: null,
