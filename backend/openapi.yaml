@@ -2485,21 +2485,6 @@ components:
       - fieldName
       - recordCount
       - sampleNames
-    Code:
-      enum:
-      - ambiguous_name
-      - attachment
-      - duplicate_name
-      - empty_note
-      - extra_cells
-      - invalid_front_matter
-      - missing_name
-      - npc_pair
-      - self_relationship
-      - too_long
-      - unreadable_note
-      - unresolved_name
-      type: string
     DeletedIds:
       type: object
       description: One list of ids per entity type.
@@ -3175,11 +3160,19 @@ components:
         recordTypes:
           type: array
           items:
-            $ref: '#/components/schemas/RecordTypes'
+            $ref: '#/components/schemas/NoteRecordType'
       required:
       - noteCount
       - path
       - recordTypes
+    NoteRecordType:
+      enum:
+      - adventure
+      - npc
+      - location
+      - readAloud
+      - handout
+      type: string
     PaginatedAdventureList:
       type: object
       required:
@@ -3554,14 +3547,6 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ScheduleEntry'
-    RecordTypes:
-      enum:
-      - adventure
-      - npc
-      - location
-      - readAloud
-      - handout
-      type: string
     Relationship:
       type: object
       description: A directed relationship from a role to either another role or an
@@ -4000,13 +3985,28 @@ components:
           $ref: '#/components/schemas/Language'
       required:
       - language
+    SkipCode:
+      enum:
+      - ambiguous_name
+      - attachment
+      - duplicate_name
+      - empty_note
+      - extra_cells
+      - invalid_front_matter
+      - missing_name
+      - npc_pair
+      - self_relationship
+      - too_long
+      - unreadable_note
+      - unresolved_name
+      type: string
     SkippedFile:
       type: object
       description: A row or file that was not imported. `name` and `fieldName` are
         empty unless they apply.
       properties:
         code:
-          $ref: '#/components/schemas/Code'
+          $ref: '#/components/schemas/SkipCode'
         name:
           type: string
         fieldName:
@@ -4024,7 +4024,7 @@ components:
         empty unless they apply.
       properties:
         code:
-          $ref: '#/components/schemas/Code'
+          $ref: '#/components/schemas/SkipCode'
         name:
           type: string
         fieldName:
@@ -4084,6 +4084,10 @@ components:
         scenarioId:
           type: string
           format: uuid
+        sheetIndex:
+          type: integer
+          minimum: 0
+          description: By default, the sheet with the most known headers.
         columnMapping:
           type: string
           description: A JSON list with one of the report's `fieldNames`, or null,
@@ -4111,6 +4115,12 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ChangedField'
+        sheetNames:
+          type: array
+          items:
+            type: string
+        sheetIndex:
+          type: integer
         columns:
           type: array
           items:
@@ -4145,6 +4155,8 @@ components:
       - headerRowNumber
       - missingFieldNames
       - rowCount
+      - sheetIndex
+      - sheetNames
       - skippedRows
       - unchangedCount
       - updatedCount

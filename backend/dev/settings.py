@@ -5,7 +5,6 @@ from config.settings.base import INSTALLED_APPS, RATE_LIMITS, build_database_set
 
 INSTALLED_APPS = [*INSTALLED_APPS, "dev"]
 
-DEBUG = True
 SECRET_KEY = "development-only"
 # A phone or an emulator reaches the server under any address of this machine.
 ALLOWED_HOSTS = ["*"]

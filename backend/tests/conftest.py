@@ -3,6 +3,7 @@ from django.core.cache import cache
 
 from apps.records.revisions import begin_revision
 from tests.client import ProfileClient
+from tests.sample_records import create_sample_records
 
 
 @pytest.fixture(autouse=True)
@@ -24,6 +25,12 @@ def other_client(db):
 @pytest.fixture
 def profile(api_client):
     return api_client.profile
+
+
+@pytest.fixture
+def records(api_client):
+    """One record of every type, by entity type."""
+    return create_sample_records(api_client)
 
 
 @pytest.fixture

@@ -1,17 +1,24 @@
+import logging
 from collections.abc import Iterator
 from typing import Any
 
+from django.db import OperationalError
 from rest_framework.exceptions import ValidationError
 from rest_framework.response import Response
 from rest_framework.views import exception_handler
 
-from apps.common.errors import ApiError
+from apps.common.errors import ApiError, DatabaseUnavailableError
+
+logger = logging.getLogger(__name__)
 
 ERROR_CODES_BY_STATUS = {400: "validation_error", 401: "not_authenticated"}
 
 
 def handle_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
     """Render every API exception as `{code, message, fieldErrors?}`."""
+    if isinstance(exception, OperationalError):
+        logger.error("A database operation failed.", exc_info=exception)
+        exception = DatabaseUnavailableError("PostgreSQL does not answer.")
     response = exception_handler(exception, context)
     if response is None:
         return None

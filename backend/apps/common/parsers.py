@@ -1,4 +1,6 @@
+import re
 from collections.abc import Mapping
+from itertools import islice
 from typing import IO, Any
 
 import orjson
@@ -9,6 +11,11 @@ from rest_framework.request import Request
 from apps.common.errors import PayloadTooLargeError
 from apps.common.limits import MAX_JSON_BODY_BYTES
 
+# A parsed value takes up to 30 times the memory of its text. Real documents are less dense.
+MIN_BYTES_PER_VALUE = 32
+# Matches up to the next "[", "{" or "," outside a string.
+JSON_VALUE_START = re.compile(rb'(?:[^"\[{,]++|"(?:[^"\\]++|\\.)*+"?)*+[\[{,]?', re.DOTALL)
+
 
 def check_body_size(request: Request, max_body_bytes: int) -> None:
     """Refuse an oversized body before it is read. Django never reads past Content-Length."""
@@ -17,6 +24,14 @@ def check_body_size(request: Request, max_body_bytes: int) -> None:
         raise PayloadTooLargeError(
             f"Content-Length {body_bytes} exceeds the limit of {max_body_bytes} bytes."
         )
+
+
+def check_value_count(body: bytes, max_value_count: int) -> None:
+    """Refuse a body of so many small values, such as `[[],[],...]`, that parsing fills memory."""
+    if sum(map(body.count, (b"[", b"{", b","))) <= max_value_count:
+        return
+    if any(islice(JSON_VALUE_START.finditer(body), max_value_count, None)):
+        raise PayloadTooLargeError(f"The body has more than {max_value_count} JSON values.")
 
 
 class JsonParser(BaseParser):
@@ -33,7 +48,9 @@ class JsonParser(BaseParser):
     ) -> Any:
         if parser_context:
             check_body_size(parser_context["request"], self.max_body_bytes)
-        return self.decode_body(stream.read())
+        body = stream.read()
+        check_value_count(body, self.max_body_bytes // MIN_BYTES_PER_VALUE)
+        return self.decode_body(body)
 
     def decode_body(self, body: bytes) -> Any:
         try:

@@ -1,18 +1,12 @@
-from django.db import DatabaseError, connection
+from django.db import connection
 from django.http import HttpRequest, JsonResponse
 from drf_spectacular.utils import extend_schema, inline_serializer
-from rest_framework import serializers, status
+from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from apps.common.errors import ApiError
 from apps.common.serializers import ErrorResponseSerializer
-
-
-class DatabaseUnavailableError(ApiError):
-    status_code = status.HTTP_503_SERVICE_UNAVAILABLE
-    default_code = "database_unavailable"
 
 
 class HealthView(APIView):
@@ -28,11 +22,8 @@ class HealthView(APIView):
     )
     def get(self, request: Request) -> Response:
         """Report whether PostgreSQL answers."""
-        try:
-            with connection.cursor() as cursor:
-                cursor.execute("SELECT 1")
-        except DatabaseError as error:
-            raise DatabaseUnavailableError("PostgreSQL does not answer.") from error
+        with connection.cursor() as cursor:
+            cursor.execute("SELECT 1")
         return Response({"status": "ok"})
 
 

@@ -2,7 +2,6 @@
 
 from collections.abc import Iterator
 from datetime import datetime
-from operator import itemgetter
 from typing import IO, Any
 
 import orjson
@@ -33,11 +32,9 @@ def write_export_document(profile: Profile, output_file: IO[bytes]) -> None:
     }
     output_file.write(orjson.dumps(header).removesuffix(b"}"))
     for model, serializer_class in RECORD_SERIALIZERS.items():
-        records = serialize_records(serializer_class, model.objects.filter_live(profile))
-        # PostgreSQL would sort rows this wide on disk.
-        records.sort(key=itemgetter("createdAt", "id"))
+        records = model.objects.filter_live(profile).order_by("creation_index")
         output_file.write(f',"{model.entity_type}":'.encode())
-        output_file.write(orjson.dumps(records))
+        output_file.write(orjson.dumps(serialize_records(serializer_class, records)))
     output_file.write(b"}")
 
 

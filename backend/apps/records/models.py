@@ -61,6 +61,8 @@ class Record(models.Model):
     created_at = models.DateTimeField()
     updated_at = models.DateTimeField()
     revision = models.PositiveBigIntegerField()
+    # The order of an export. Imported records can share `created_at`, and their ids change.
+    creation_index = models.PositiveBigIntegerField()
     text_bytes = models.PositiveIntegerField(default=0)
     deleted_at = models.DateTimeField(null=True)
     deletion = models.ForeignKey(Deletion, models.DO_NOTHING, null=True, related_name="+")

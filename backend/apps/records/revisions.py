@@ -7,7 +7,9 @@ from datetime import timedelta
 
 import orjson
 from django.contrib.postgres.fields import ArrayField
-from django.db import models, transaction
+from django.db import IntegrityError, models, transaction
+from psycopg.errors import UniqueViolation
+from rest_framework.exceptions import ValidationError
 
 from apps.common.errors import ApiError
 from apps.common.limits import MAX_PROFILE_RECORD_COUNT, MAX_PROFILE_TEXT_BYTES
@@ -46,9 +48,12 @@ class Revision:
             record.revision = self.number
             if not keep_timestamps:
                 self._advance_timestamps(record)
-            self._count_size(record)
-            group = new_records if record._state.adding else stored_records
-            group[type(record)].append(record)
+            if record._state.adding:
+                self._count_new_record(record)
+                new_records[type(record)].append(record)
+            else:
+                stored_records[type(record)].append(record)
+            self._count_text_bytes(record)
 
         for model, model_records in stored_records.items():
             self._update_rows(model, model_records)
@@ -85,22 +90,29 @@ class Revision:
             # The conflict check needs a strictly increasing value, even if the clock is not.
             record.updated_at = max(self.timestamp, record.updated_at + TIMESTAMP_RESOLUTION)
 
-    def _count_size(self, record: Record) -> None:
+    def _count_new_record(self, record: Record) -> None:
+        self.profile.last_creation_index += 1
+        record.creation_index = self.profile.last_creation_index
+        self.profile.record_count += 1
+        if self.profile.record_count > MAX_PROFILE_RECORD_COUNT:
+            raise ProfileLimitError(f"A profile holds at most {MAX_PROFILE_RECORD_COUNT} records.")
+
+    def _count_text_bytes(self, record: Record) -> None:
         text_bytes = measure_text_bytes(record)
         self.profile.text_bytes += text_bytes - record.text_bytes
         record.text_bytes = text_bytes
-        if record._state.adding:
-            self.profile.record_count += 1
-
-        if self.profile.record_count > MAX_PROFILE_RECORD_COUNT:
-            raise ProfileLimitError(f"A profile holds at most {MAX_PROFILE_RECORD_COUNT} records.")
         if self.profile.text_bytes > MAX_PROFILE_TEXT_BYTES:
             raise ProfileLimitError(
                 f"A profile holds at most {MAX_PROFILE_TEXT_BYTES} bytes of text."
             )
 
     def _insert_rows(self, model: type[Record], records: list[Record]) -> None:
-        model.objects.bulk_create(records, batch_size=WRITE_BATCH_SIZE)
+        try:
+            model.objects.bulk_create(records, batch_size=WRITE_BATCH_SIZE)
+        except IntegrityError as error:
+            if is_primary_key_violation(error):
+                raise ValidationError({"id": "id is already in use."}) from error
+            raise
         PurgedRecord.objects.filter(
             owner=self.profile,
             entity_type=model.entity_type,
@@ -129,7 +141,14 @@ def begin_revision(profile: Profile) -> Iterator[Revision]:
         locked_profile = lock_profile(profile)
         locked_profile.revision += 1
         yield Revision(locked_profile)
-        locked_profile.save(update_fields=["revision", "record_count", "text_bytes"])
+        locked_profile.save(
+            update_fields=["revision", "last_creation_index", "record_count", "text_bytes"]
+        )
+
+
+def is_primary_key_violation(error: IntegrityError) -> bool:
+    cause = error.__cause__
+    return isinstance(cause, UniqueViolation) and str(cause.diag.constraint_name).endswith("_pkey")
 
 
 def get_writable_fields(model: type[Record]) -> list[models.Field]:

@@ -80,13 +80,9 @@ class RecordViewSet(ReadOnlyModelViewSet):
         soft_delete_records(revision, [record])
 
     def check_id_is_unused(self, record_id: UUID) -> None:
-        stored_record = self.model.objects.filter(id=record_id).first()
-        if stored_record is None:
-            return
-        message = f"id {record_id} is already in use."
-        if stored_record.owner_id != get_profile(self.request).id:
-            raise ValidationError({"id": message})
-        raise self.build_conflict_error(stored_record, message)
+        owned_records = self.model.objects.filter(owner=get_profile(self.request))
+        if stored_record := owned_records.filter(id=record_id).first():
+            raise self.build_conflict_error(stored_record, f"id {record_id} is already in use.")
 
     def build_conflict_error(self, stored_record: Record, message: str) -> ConflictError:
         current_record = self.get_serializer(stored_record).data

@@ -125,9 +125,21 @@ SPECTACULAR_SETTINGS = {
         "EntityType": "apps.sync.record_types.ENTITY_TYPES",
         "LibraryItemType": "apps.library.models.LibraryItemType",
         "LinkTargetType": "apps.links.models.LinkTargetType",
+        "NoteRecordType": "apps.imports.notes.record_types.NOTE_RECORD_TYPES",
+        "SkipCode": "apps.imports.serializers.SKIP_CODES",
     },
 }
 
+LOGGING: dict[str, Any] = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"default": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    "loggers": {"celery": {"level": "INFO"}, "django.request": {"level": "ERROR"}},
+}
+
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BEAT_SCHEDULE = {
     "purge-trash": {"task": "apps.trash.tasks.purge_trash", "schedule": crontab(minute="0")},
 }

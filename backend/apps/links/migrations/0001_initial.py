@@ -25,6 +25,7 @@ class Migration(migrations.Migration):
                 ("created_at", models.DateTimeField()),
                 ("updated_at", models.DateTimeField()),
                 ("revision", models.PositiveBigIntegerField()),
+                ("creation_index", models.PositiveBigIntegerField()),
                 ("text_bytes", models.PositiveIntegerField(default=0)),
                 ("deleted_at", models.DateTimeField(null=True)),
                 (

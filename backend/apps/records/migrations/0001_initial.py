@@ -36,6 +36,13 @@ class Migration(migrations.Migration):
                     ),
                 ),
             ],
+            options={
+                "constraints": [
+                    models.UniqueConstraint(
+                        fields=("record_id", "entity_type"), name="deletion_unique"
+                    )
+                ],
+            },
         ),
         migrations.CreateModel(
             name="PurgedRecord",
@@ -59,11 +66,5 @@ class Migration(migrations.Migration):
                     models.Index(fields=["owner", "revision", "id"], name="purgedrecord_sync")
                 ],
             },
-        ),
-        migrations.AddConstraint(
-            model_name="deletion",
-            constraint=models.UniqueConstraint(
-                fields=("record_id", "entity_type"), name="deletion_unique"
-            ),
         ),
     ]

@@ -12,7 +12,7 @@ class Command(BaseCommand):
 
     def handle(self, *args: Any, **options: Any) -> None:
         database_name = connection.settings_dict["NAME"]
-        parameters = connection.get_connection_params() | {"dbname": "postgres"}
+        parameters: dict[str, Any] = connection.get_connection_params() | {"dbname": "postgres"}
         try:
             with psycopg.connect(**parameters, autocommit=True, connect_timeout=5) as server:
                 query = "SELECT 1 FROM pg_database WHERE datname = %s"
