@@ -22,8 +22,10 @@ test('Relations', async ({page, app, t, example, capture}) => {
   await openScenario({page, app, t, records: example});
   await openTab(page, t, 'relations');
   const label = await page
-    .locator('svg text', {hasText: roleName})
-    .last()
+    .locator('svg text', {
+      hasText: new RegExp(example.roles.map(role => role.name).join('|')),
+    })
+    .first()
     .boundingBox();
   await capture('relations-graph');
   await page.mouse.click(label.x + label.width / 2, label.y + label.height / 2);

@@ -75,9 +75,15 @@ const DropOutImpact = ({role}) => {
               subtitle={role.playerName || t('dropOut.notCast')}
             />
             <View style={layout.wrapRow}>
-              {sections.map(({id, label, items}) => (
-                <StatCard key={id} value={items.length} label={label} />
-              ))}
+              <StatCard value={affectedPlots.length} label={t('plots.title')} />
+              <StatCard
+                value={affectedRoles.length}
+                label={t('dropOut.players')}
+              />
+              <StatCard
+                value={connections.length}
+                label={t('relationships.title')}
+              />
             </View>
           </View>
         }

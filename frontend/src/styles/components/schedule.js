@@ -8,8 +8,10 @@ export default createThemedStyles(colors => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     paddingVertical: spacing.md,
+    paddingRight: spacing.md,
+    columnGap: 0,
   },
-  clockControls: {flexDirection: 'row'},
+  clockControls: {flexDirection: 'row', marginLeft: 'auto'},
   row: {flexDirection: 'row', gap: spacing.xs},
   timeColumn: {minWidth: 46, paddingTop: spacing.md},
   entry: {

@@ -1,7 +1,11 @@
 import createLabelPlacer from './createLabelPlacer';
 
-/** Below this node spacing, in points, only the clusters are labelled. */
 const MIN_LABELLED_NODE_SPACING = 44;
+const SMALL_GRAPH_NODE_COUNT = 20;
+
+const isTooDenseForLabels = ({nodes, nodeSpacing}) =>
+  nodes.length > SMALL_GRAPH_NODE_COUNT &&
+  nodeSpacing < MIN_LABELLED_NODE_SPACING;
 
 /**
  * Labels the clusters of a projected layout, then as many nodes as fit without
@@ -16,10 +20,9 @@ const placeOverviewLabels = (projection, getClusterName) => {
       name: getClusterName(cluster.id),
     })),
   );
-  const nodeLabels =
-    projection.nodeSpacing >= MIN_LABELLED_NODE_SPACING
-      ? labelPlacer.placeLabels(projection.nodes)
-      : [];
+  const nodeLabels = isTooDenseForLabels(projection)
+    ? []
+    : labelPlacer.placeLabels(projection.nodes);
   return {clusterLabels, nodeLabels};
 };
 
