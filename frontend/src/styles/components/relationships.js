@@ -7,9 +7,13 @@ export default StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingRight: sizes.screenMargin,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.xs,
+    marginTop: -spacing.xs,
   },
-  // Offsets the negative margins of ChipRow, which then ends at the view switch.
-  factionChips: {flex: 1, paddingHorizontal: sizes.screenMargin},
+  factionChips: {
+    gap: spacing.sm,
+    paddingLeft: sizes.screenMargin,
+    paddingVertical: spacing.sm,
+  },
   directionFields: {gap: spacing.md, paddingBottom: spacing.lg},
 });
