@@ -124,7 +124,7 @@ describe('at the table', () => {
     await pressButton('Roll 2d6+3');
 
     expect(
-      await screen.findByText('Rolled 11 · 2d6+3: [4, 4] + 3'),
+      await screen.findByText('Rolled 11\n2d6+3: [4, 4] + 3'),
     ).toBeOnTheScreen();
   });
 

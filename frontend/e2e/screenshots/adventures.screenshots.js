@@ -37,8 +37,8 @@ test('campaign', async ({
   await pressRow(example.campaigns[0]);
   await capture('campaign-detail');
 
-  const {title} = example.adventures[1];
-  await holdAndDrag(page, page.getByText(title, {exact: true}), 30);
+  const {title} = example.adventures[0];
+  await holdAndDrag(page, page.getByText(title, {exact: true}), 24);
   await capture('campaign-dragging');
   await page.mouse.up();
 
@@ -112,7 +112,10 @@ test('adventure', async ({
   await capture('adventure-editor');
 
   await pressButton('adventures.reorder');
+  const [{title}] = example.adventures[1].scenes;
+  await holdAndDrag(page, page.getByLabel(t('common.arrange', {title})), 80);
   await capture('adventure-scene-order');
+  await page.mouse.up();
   await pressButton('common.done');
 
   await pressButton('adventures.addScene');

@@ -1,4 +1,6 @@
 import {useTranslation} from 'react-i18next';
+import useStyles from '../../hooks/useStyles';
+import sceneStyles from '../../styles/components/scenes';
 import {getSceneTitle} from '../../utilities/adventures/scenes';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -8,6 +10,7 @@ import SceneNumber from './SceneNumber';
 
 const SceneOrderSheet = ({sceneArray, isVisible, onClose}) => {
   const {t} = useTranslation();
+  const styles = useStyles(sceneStyles);
   const {scenes, moveScene, selectScene} = sceneArray;
 
   const getRowProps = (scene, index) => ({
@@ -33,7 +36,8 @@ const SceneOrderSheet = ({sceneArray, isVisible, onClose}) => {
         items={scenes}
         getRowProps={getRowProps}
         onMove={moveScene}
-        contentContainerStyle={null}
+        containerStyle={styles.orderList}
+        contentContainerStyle={styles.orderListContent}
       />
     </Sheet>
   );

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import useDraftRequest from '../../hooks/drafts/useDraftRequest';
 import useIsOffline from '../../hooks/useIsOffline';
 import AppText from '../common/AppText';
@@ -18,6 +19,7 @@ const DraftRequestSheet = ({
 }) => {
   const {t} = useTranslation();
   const isOffline = useIsOffline();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const {control, remainingCount, isGenerating, errorMessage, generateDraft} =
     useDraftRequest(source, onGenerated);
 
@@ -30,7 +32,7 @@ const DraftRequestSheet = ({
         isDisabled={isOffline}
         onPress={generateDraft}
       />
-      {onShowDraft && (
+      {!isKeyboardVisible && onShowDraft && (
         <Button
           variant="text"
           isCompact
@@ -38,9 +40,11 @@ const DraftRequestSheet = ({
           onPress={onShowDraft}
         />
       )}
-      <AppText variant="caption" color="textHint" isCentered>
-        {t('drafts.languageNote')}
-      </AppText>
+      {!isKeyboardVisible && (
+        <AppText variant="caption" color="textHint" isCentered>
+          {t('drafts.languageNote')}
+        </AppText>
+      )}
     </>
   );
 

@@ -13,6 +13,12 @@ export default createThemedStyles(colors => ({
     backgroundColor: colors.accentContainer,
   },
   currentNumber: {backgroundColor: colors.primary},
+  // The margin is inside the list, which would otherwise clip a lifted row.
+  orderList: {flex: 1, marginHorizontal: -sizes.screenMargin},
+  orderListContent: {
+    paddingHorizontal: sizes.screenMargin,
+    paddingTop: spacing.xs,
+  },
   tabList: {flexGrow: 0, marginHorizontal: -sizes.screenMargin},
   tabListContent: {paddingHorizontal: sizes.screenMargin},
   tab: {
