@@ -66,6 +66,11 @@ def test_other_properties_follow_the_text_as_written(import_vault, list_values):
     ]
 
 
+def test_property_name_is_split_into_words(import_vault, list_values):
+    import_vault({"Mara.md": "---\nparty1relation_type: Ally\n---"})
+    assert list_values("libraryItems", "body") == ["- **Party 1 relation type:** Ally"]
+
+
 def test_over_long_alias_stays_in_the_text(import_vault, list_values):
     import_vault({"Mara.md": f"---\naliases: {'a' * 41}\n---"})
     assert list_values("libraryItems", "body") == [f"- **Aliases:** {'a' * 41}"]

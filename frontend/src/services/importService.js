@@ -31,7 +31,7 @@ const postFiles = async (path, {files, ...fields}, signal) => {
 };
 
 /**
- * @param request `{files, entityType, scenarioId?, columnMapping?, rowFilter?, dryRun?}`
+ * @param request `{files, entityType, scenarioId?, sheetIndex?, columnMapping?, rowFilter?, dryRun?}`
  * @returns {Promise<import('./apiSchema').SpreadsheetReport>}
  */
 export const postSpreadsheetImport = (request, signal) =>

@@ -19,6 +19,7 @@ ALIAS_KEYS = {"alias", "aliases"}
 TYPE_KEYS = {"type", "category", "typ", "kategorie", "tipo", "categoría"}
 DRAWING_KEY = "excalidraw-plugin"
 IMAGE_PATH = re.compile(r"\.(?:png|jpe?g|gif|webp|svg)(?:\]\])?$", re.IGNORECASE)
+KEY_WORD_BOUNDARY = re.compile(r"_|(?<=[a-z])(?=[A-Z\d])|(?<=\d)(?=[a-zA-Z]{3})")
 TAG_SEPARATOR = re.compile(r"[,#]")
 
 
@@ -52,12 +53,15 @@ class Note:
         ]
 
     def format_properties(self, excluded_keys: set[str]) -> str:
-        """Return the properties as a Markdown list."""
-        return "\n".join(
-            f"- **{capfirst(key)}:** {', '.join(values)}".replace("\n", "\n  ")
-            for key, values in self.properties.items()
-            if key.lower() not in excluded_keys
-        )
+        """Return the properties as a Markdown list, with numbered series such as `party1` last."""
+        keys = [key for key in self.properties if key.lower() not in excluded_keys]
+        keys.sort(key=lambda key: any(map(str.isdigit, key)))
+        return "\n".join(format_property(key, self.properties[key]) for key in keys)
+
+
+def format_property(key: str, values: list[str]) -> str:
+    label = capfirst(KEY_WORD_BOUNDARY.sub(" ", key).strip())
+    return f"- **{label}:** {', '.join(values)}".replace("\n", "\n  ")
 
 
 def parse_note(source_file: SourceFile) -> Note:

@@ -43,11 +43,10 @@ def list_sheets(content: bytes) -> list[Sheet]:
     with translate_workbook_errors(), open_archive(content):
         # With `data_only`, a formula gives its stored result.
         workbook = openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True)
-    return [
-        Sheet(worksheet.title, partial(read_worksheet_rows, worksheet))
-        for worksheet in workbook.worksheets
-        if worksheet.sheet_state == "visible"
-    ]
+    worksheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
+    if not worksheets:
+        raise UnreadableFileError("workbook has no visible worksheet")
+    return [Sheet(sheet.title, partial(read_worksheet_rows, sheet)) for sheet in worksheets]
 
 
 def read_delimited_rows(text: str) -> Iterator[list[str]]:

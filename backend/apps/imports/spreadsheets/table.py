@@ -43,7 +43,7 @@ def detect_sheet_index(sheets: Sequence[Sheet], known_header_keys: Collection[st
         scores = (score_header_row(cells, known_header_keys) for cells in leading_rows)
         return max(scores, default=(-1, False))
 
-    return max(range(len(sheets)), key=get_sheet_score, default=0)
+    return max(range(len(sheets)), key=get_sheet_score)
 
 
 def read_table(sheet: Sheet, known_header_keys: Collection[str]) -> Table:
@@ -64,13 +64,13 @@ def read_nonempty_rows(sheet: Sheet) -> Iterator[Row]:
     """Yield rows without their trailing empty cells, numbered as a spreadsheet shows them."""
     scanned_cell_count = 0
     for row_number, cells in enumerate(sheet.read_rows(), start=1):
+        if any(islice(cells, MAX_COLUMN_COUNT, None)):
+            raise LimitExceededError("too_many_columns", "column count", MAX_COLUMN_COUNT)
         scanned_cell_count += max(len(cells), 1)
         if scanned_cell_count > MAX_SCANNED_CELL_COUNT:
             raise LimitExceededError("too_many_rows", "row count with empty rows", MAX_ROW_COUNT)
         while cells and not cells[-1].strip():
             cells.pop()
-        if len(cells) > MAX_COLUMN_COUNT:
-            raise LimitExceededError("too_many_columns", "column count", MAX_COLUMN_COUNT)
         if cells and not CODE_FENCE.fullmatch(cells[0]):
             yield Row(row_number, cells)
 

@@ -1,20 +1,21 @@
 import compact from 'lodash/compact';
 import {useTranslation} from 'react-i18next';
 import {
-  INITIAL_COLUMN_COUNT,
   assignField,
   isUnassignedColumn,
-  sortColumns,
+  partitionColumns,
 } from '../../utilities/imports/columnMapping';
 import {getColumnTitle} from '../../utilities/imports/importMessages';
+import ExpandableRowGroup from '../common/ExpandableRowGroup';
 import LinkButton from '../common/LinkButton';
+import RowGroup from '../common/RowGroup';
 import SectionHeader from '../common/SectionHeader';
-import ExpandableRowGroup from './ExpandableRowGroup';
 import MappingRow from './MappingRow';
 
 /** The columns of a spreadsheet. `onChange` receives the whole column mapping. */
 const ColumnSection = ({columns, fieldNames, onChange}) => {
   const {t} = useTranslation();
+  const [mainColumns, otherColumns] = partitionColumns(columns);
   const options = fieldNames.map(value => ({
     value,
     label: t(`imports.fields.${value}`),
@@ -47,11 +48,12 @@ const ColumnSection = ({columns, fieldNames, onChange}) => {
           />
         )}
       </SectionHeader>
-      <ExpandableRowGroup
-        items={sortColumns(columns)}
-        initialCount={INITIAL_COLUMN_COUNT}
-        renderRow={renderColumn}
-      />
+      {mainColumns.length > 0 && (
+        <RowGroup>{mainColumns.map(renderColumn)}</RowGroup>
+      )}
+      {otherColumns.length > 0 && (
+        <ExpandableRowGroup items={otherColumns} renderItem={renderColumn} />
+      )}
     </>
   );
 };

@@ -1,12 +1,11 @@
 import compact from 'lodash/compact';
 import {useTranslation} from 'react-i18next';
 import {ITEM_TYPES} from '../../utilities/library/itemTypes';
+import ExpandableRowGroup from '../common/ExpandableRowGroup';
 import SectionHeader from '../common/SectionHeader';
-import ExpandableRowGroup from './ExpandableRowGroup';
 import MappingRow from './MappingRow';
 
 const RECORD_TYPES = ['adventure', ...ITEM_TYPES];
-const INITIAL_DIRECTORY_COUNT = 8;
 
 /** The directories of a vault. `onChange` receives the whole type mapping. */
 const DirectorySection = ({directories, typeMapping, onChange}) => {
@@ -39,11 +38,7 @@ const DirectorySection = ({directories, typeMapping, onChange}) => {
   return (
     <>
       <SectionHeader label={t('imports.markdown.directories')} />
-      <ExpandableRowGroup
-        items={directories}
-        initialCount={INITIAL_DIRECTORY_COUNT}
-        renderRow={renderDirectory}
-      />
+      <ExpandableRowGroup items={directories} renderItem={renderDirectory} />
     </>
   );
 };

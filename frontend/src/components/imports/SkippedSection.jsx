@@ -1,11 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {getSkipReason} from '../../utilities/imports/importMessages';
+import ExpandableRowGroup from '../common/ExpandableRowGroup';
 import Icon from '../common/Icon';
 import ListRow from '../common/ListRow';
 import SectionHeader from '../common/SectionHeader';
-import ExpandableRowGroup from './ExpandableRowGroup';
-
-const INITIAL_ENTRY_COUNT = 5;
 
 /** The skipped rows (with a `rowNumber`) or files (with a `path`) of a report. */
 const SkippedSection = ({entries}) => {
@@ -25,11 +23,7 @@ const SkippedSection = ({entries}) => {
   return (
     <>
       <SectionHeader label={t('imports.outcome.skipReasons')} />
-      <ExpandableRowGroup
-        items={entries}
-        initialCount={INITIAL_ENTRY_COUNT}
-        renderRow={renderEntry}
-      />
+      <ExpandableRowGroup items={entries} renderItem={renderEntry} />
     </>
   );
 };

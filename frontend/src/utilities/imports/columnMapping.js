@@ -1,6 +1,6 @@
-import sortBy from 'lodash/sortBy';
+import partition from 'lodash/partition';
 
-export const INITIAL_COLUMN_COUNT = 8;
+const MAX_UNCOLLAPSED_COLUMN_COUNT = 12;
 
 /**
  * Returns the columns of a report with their `index`, and with the fields of a
@@ -21,8 +21,10 @@ export const assignField = (columns, predicate, fieldName) =>
 export const isUnassignedColumn = ({isUnknown, fieldName}) =>
   isUnknown && ['organizerNotes', 'body'].includes(fieldName);
 
-/** A long list starts collapsed, so its recognized columns come first. */
-export const sortColumns = columns =>
-  columns.length > INITIAL_COLUMN_COUNT
-    ? sortBy(columns, 'isUnknown')
-    : columns;
+/** Returns the columns to show in full, and the unknown columns of a wide table. */
+export const partitionColumns = columns =>
+  partition(
+    columns,
+    column =>
+      columns.length <= MAX_UNCOLLAPSED_COLUMN_COUNT || !column.isUnknown,
+  );
