@@ -1,4 +1,4 @@
-import {useContext} from 'react';
+import {useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import DraggableFlatList, {
@@ -39,6 +39,7 @@ const ReorderableList = ({
   const isOffline = useIsOffline();
   const {showActionSheet} = useDialogs();
   const reportScrollOffset = useContext(ScrollOffsetContext);
+  const [isDragging, setIsDragging] = useState(false);
 
   const getMoveActions = index => [
     {
@@ -98,6 +99,10 @@ const ReorderableList = ({
       keyExtractor={item => item.id}
       renderItem={renderItem}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
+      // `enabled` reaches the scroll gesture, which would win over a fast drag.
+      enabled={!isDragging}
+      onDragBegin={() => setIsDragging(true)}
+      onRelease={() => setIsDragging(false)}
       onDragEnd={({from, to}) => from !== to && onMove(from, to)}
       onScrollOffsetChange={reportScrollOffset}
       containerStyle={layout.fill}
