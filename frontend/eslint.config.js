@@ -50,7 +50,13 @@ module.exports = [
   ...reactNativeConfig,
   {
     files: ['**/*.{js,jsx}'],
-    languageOptions: {globals: {performance: 'readonly', Response: 'readonly'}},
+    languageOptions: {
+      globals: {
+        performance: 'readonly',
+        Response: 'readonly',
+        TextEncoder: 'readonly',
+      },
+    },
     plugins: {import: importPlugin},
     settings: {
       'import/extensions': ['.js', '.jsx'],

@@ -20,7 +20,10 @@ module.exports = {
     '@shopify/flash-list/jestSetup',
     'react-native-gesture-handler/jestSetup',
   ],
-  setupFilesAfterEnv: ['<rootDir>/__tests__/support/mockNativeModules.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/__tests__/support/mockNativeModules.js',
+    '<rootDir>/__tests__/support/filterLibraryWarnings.js',
+  ],
   transform: {
     '\\.(jsx|mjs)$': 'babel-jest',
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',

@@ -73,6 +73,14 @@ it('writes binary content byte for byte', async () => {
   ]);
 });
 
+it('shortens a file name to 255 bytes and keeps its extension', async () => {
+  await shareFile({...EXPORT_FILE, fileName: `${'🏮'.repeat(120)}.xlsx`});
+
+  expect([...filesByPath.keys()]).toEqual([
+    `/caches/temporary/id/${'🏮'.repeat(62)}.xlsx`,
+  ]);
+});
+
 it('shares text as a message', async () => {
   await shareText('You are Edda.');
 

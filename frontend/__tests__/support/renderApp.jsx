@@ -2,6 +2,7 @@ import {render, screen, userEvent} from '@testing-library/react-native';
 import AppProviders from '../../src/components/app/AppProviders';
 import RootNavigator from '../../src/navigation/RootNavigator';
 import {clearDeviceStorage} from '../../src/services/cache/deviceStorage';
+import {writeChanges} from '../../src/services/cache/localCache';
 import {savePreference} from '../../src/services/cache/preferenceStorage';
 import {saveSession} from '../../src/services/cache/sessionStorage';
 import httpClient from '../../src/services/httpClient';
@@ -68,6 +69,10 @@ const renderApp = async ({
     });
     server.addRecords(records);
     await saveSession({token: session.token, profile: session.profile});
+  }
+  if (routes) {
+    // A user can only navigate to a record that the device already has.
+    await writeChanges(server.session.table.getChanges(0));
   }
   const storedPreferences = {...(language && {language}), ...preferences};
   for (const [key, value] of Object.entries(storedPreferences)) {

@@ -9,8 +9,12 @@ import {API_URL} from './servers';
 
 const TRANSLATIONS = {de, en, es};
 
-// Chromium logs this for every failed request, including those that the app handles.
-const FAILED_REQUEST_MESSAGE = 'Failed to load resource';
+const IGNORED_ERROR_PREFIXES = [
+  // Chromium logs this for every failed request, including those that the app handles.
+  'Failed to load resource',
+  // react-native-web logs this when react-native-modal subscribes to Android's back button.
+  'BackHandler is not supported on web',
+];
 
 export const test = baseTest.extend({
   safeAreaInsets: [{top: 47, bottom: 34}, {option: true}],
@@ -47,7 +51,9 @@ export const test = baseTest.extend({
     page.on('console', message => {
       if (
         message.type() === 'error' &&
-        !message.text().startsWith(FAILED_REQUEST_MESSAGE)
+        !IGNORED_ERROR_PREFIXES.some(prefix =>
+          message.text().startsWith(prefix),
+        )
       ) {
         errors.push(message.text());
       }

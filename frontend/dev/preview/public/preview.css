@@ -25,6 +25,15 @@ textarea {
   field-sizing: content;
 }
 
+/*
+ * On a phone, a covered screen keeps its layout. In a browser, React Navigation sets
+ * `display: none`, so that every row measures 0 and FlashList mounts them all.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 @font-face {
   font-family: 'Inter-Regular';
   src: url('/fonts/Inter-Regular.ttf');

@@ -1,4 +1,5 @@
 import RNFS from 'react-native-fs';
+import {writeTemporaryFile} from './temporaryFiles';
 
 // Not the caches directory, which the system may purge: a backup can be the last copy.
 const BACKUP_DIRECTORY = `${RNFS.DocumentDirectoryPath}/backups`;
@@ -8,7 +9,11 @@ const getBackupPath = name => `${BACKUP_DIRECTORY}/${name}`;
 const backupFiles = {
   write: async (name, text) => {
     await RNFS.mkdir(BACKUP_DIRECTORY);
-    await RNFS.writeFile(getBackupPath(name), text, 'utf8');
+    // Moving a complete file means that a failed write leaves no truncated backup.
+    await RNFS.moveFile(
+      await writeTemporaryFile(name, text),
+      getBackupPath(name),
+    );
   },
   list: async () =>
     (await RNFS.exists(BACKUP_DIRECTORY)) ? RNFS.readdir(BACKUP_DIRECTORY) : [],

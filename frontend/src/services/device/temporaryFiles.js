@@ -7,6 +7,20 @@ const TEMPORARY_DIRECTORY = `${RNFS.CachesDirectoryPath}/temporary`;
 
 // Reserved in a file name or in a file URI. File names can derive from record titles.
 const RESERVED_CHARACTERS = /[\\/:*?"<>|#%\p{Cc}]/gu;
+const MAX_FILE_NAME_BYTES = 255;
+
+/** Replaces reserved characters, and shortens a long name before its extension. */
+const sanitizeFileName = fileName => {
+  const [, stem, extension = ''] = fileName
+    .replace(RESERVED_CHARACTERS, '_')
+    .match(/^(.*?)(\.\w{1,8})?$/s);
+  const codePoints = [...stem];
+  const buildName = () => codePoints.join('') + extension;
+  while (new TextEncoder().encode(buildName()).length > MAX_FILE_NAME_BYTES) {
+    codePoints.pop();
+  }
+  return buildName();
+};
 
 export const toFileUri = path => `file://${encodeURI(path)}`;
 
@@ -14,7 +28,7 @@ export const toFileUri = path => `file://${encodeURI(path)}`;
 export const createTemporaryPath = async fileName => {
   const directory = `${TEMPORARY_DIRECTORY}/${createId()}`;
   await RNFS.mkdir(directory);
-  return `${directory}/${fileName.replace(RESERVED_CHARACTERS, '_')}`;
+  return `${directory}/${sanitizeFileName(fileName)}`;
 };
 
 /**
