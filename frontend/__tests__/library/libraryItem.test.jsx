@@ -48,6 +48,12 @@ const records = {
 const renderItemScreen = (name, item) =>
   renderApp({records, routes: [{name, params: {itemId: item.id}}]});
 
+const renderNpcEditor = async () => {
+  const app = await renderItemScreen('LibraryItemDetail', npc);
+  await pressButton('Edit');
+  return app;
+};
+
 const saveItem = async () => {
   await pressButton('Save');
   await screen.findByText('Saved');
@@ -148,7 +154,7 @@ describe('library item editor', () => {
   });
 
   it('saves added and removed links', async () => {
-    const {user, server} = await renderItemScreen('LibraryItemEditor', npc);
+    const {user, server} = await renderNpcEditor();
     await pressButton('Unlink Low Water');
     await pressButton('Link a scenario');
     await user.press(
@@ -163,10 +169,7 @@ describe('library item editor', () => {
   });
 
   it('keeps a link that was made elsewhere while the editor was open', async () => {
-    const {server, returnToForeground} = await renderItemScreen(
-      'LibraryItemEditor',
-      npc,
-    );
+    const {server, returnToForeground} = await renderNpcEditor();
     server.addRecords({
       links: [
         buildLink({
@@ -183,7 +186,7 @@ describe('library item editor', () => {
   });
 
   it('offers no other type for an NPC with relationships', async () => {
-    await renderItemScreen('LibraryItemEditor', npc);
+    await renderNpcEditor();
     expect(
       screen.queryByRole('radio', {name: 'Location'}),
     ).not.toBeOnTheScreen();

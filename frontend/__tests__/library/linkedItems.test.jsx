@@ -86,6 +86,24 @@ describe('linked items', () => {
     expect(screen.getByRole('link', {name: 'Widow Sarn'})).toBeOnTheScreen();
   });
 
+  it('offers once an item that only the last scenes name', async () => {
+    const scenes = [
+      'Fog',
+      'Rain',
+      'Mud',
+      'Dusk',
+      'Widow Sarn',
+      'Widow Sarn',
+    ].map(body => ({title: 'Road', body}));
+    await renderApp({
+      records: {...records, adventures: [{...adventure, summary: '', scenes}]},
+      routes: [{name: 'AdventureDetail', params: {adventureId: adventure.id}}],
+    });
+    expect(
+      await screen.findAllByRole('button', {name: 'Link Widow Sarn'}),
+    ).toHaveLength(1);
+  });
+
   it('unlinks an item and keeps it in the library', async () => {
     const {server} = await renderAdventure();
     await pressButton('Unlink');

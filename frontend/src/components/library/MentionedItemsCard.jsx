@@ -1,8 +1,5 @@
-import differenceBy from 'lodash/differenceBy';
-import {useDeferredValue, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import useRecordList from '../../hooks/useRecordList';
-import findMentionedItems from '../../utilities/library/findMentionedItems';
+import useMentionedItems from '../../hooks/library/useMentionedItems';
 import Card from '../common/Card';
 import LinkButton from '../common/LinkButton';
 import SectionHeader from '../common/SectionHeader';
@@ -11,18 +8,7 @@ import ItemChips from './ItemChips';
 /** Offers to link the library items that an adventure's text names. */
 const MentionedItemsCard = ({adventure, linkedItems, isDisabled, onLink}) => {
   const {t} = useTranslation();
-  // Deferred, so that the screen shows before a large library is scanned.
-  const items = useDeferredValue(useRecordList('libraryItems'), []);
-  // Linked items come first, so that their namesakes are not offered.
-  const mentionedItems = useMemo(
-    () =>
-      differenceBy(
-        findMentionedItems(adventure, [...linkedItems, ...items]),
-        linkedItems,
-        'id',
-      ),
-    [adventure, items, linkedItems],
-  );
+  const mentionedItems = useMentionedItems(adventure, linkedItems);
 
   if (mentionedItems.length === 0) {
     return null;

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import {View} from 'react-native';
 import useIncrementalList from '../../hooks/markdown/useIncrementalList';
 import {getBlockGapStyle} from '../../styles/components/markdown';
@@ -6,7 +6,8 @@ import {typography} from '../../styles/tokens/typography';
 import parseMarkdown from '../../utilities/markdown/parseMarkdown';
 import MarkdownBlock from './MarkdownBlock';
 
-const BLOCK_BATCH_SIZE = 16;
+const INITIAL_TEXT_LENGTH = 3000;
+const BLOCK_BATCH_SIZE = 8;
 const VARIANT_COLORS = {prose: 'text', subtle: 'textSubtle'};
 
 /**
@@ -20,9 +21,11 @@ const Markdown = ({
   fontSize = typography.prose.fontSize,
   onExpandQuote,
 }) => {
+  // The first render parses only the start of a long text.
+  const source = useDeferredValue(text, text.slice(0, INITIAL_TEXT_LENGTH));
   const blocks = useMemo(
-    () => parseMarkdown(text).filter(token => token.type !== 'space'),
-    [text],
+    () => parseMarkdown(source).filter(token => token.type !== 'space'),
+    [source],
   );
   const format = useMemo(
     () => ({fontSize, color: VARIANT_COLORS[variant]}),

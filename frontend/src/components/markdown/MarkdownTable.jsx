@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, View, useWindowDimensions} from 'react-native';
 import useIncrementalList from '../../hooks/markdown/useIncrementalList';
 import useStyles from '../../hooks/useStyles';
 import layout from '../../styles/base/layout';
@@ -8,19 +8,20 @@ import getColumnWidths from '../../utilities/markdown/getColumnWidths';
 import MarkdownTableRow from './MarkdownTableRow';
 
 const ROW_BATCH_SIZE = 25;
-const CELL_FONT_SCALE = 0.88;
+const CELL_FONT_SCALE = 0.85;
 
 /** A table that fills the width, and scrolls sideways when it needs more. */
 const MarkdownTable = ({table, format}) => {
   const styles = useStyles(markdownStyles);
+  const {fontScale} = useWindowDimensions();
   const visibleRows = useIncrementalList(table.rows, ROW_BATCH_SIZE);
   const rowProps = useMemo(() => {
     const fontSize = format.fontSize * CELL_FONT_SCALE;
     return {
       format: {...format, fontSize},
-      columnWidths: getColumnWidths(table, fontSize),
+      columnWidths: getColumnWidths(table, fontSize * fontScale),
     };
-  }, [format, table]);
+  }, [fontScale, format, table]);
 
   return (
     <ScrollView

@@ -1,4 +1,5 @@
 import createThemedStyles from '../createThemedStyles';
+import {getTintColor} from '../tokens/colors';
 import {radius, spacing} from '../tokens/spacing';
 import {fonts} from '../tokens/typography';
 
@@ -41,11 +42,11 @@ export const getBlockGapStyle = fontSize => ({
   gap: Math.round(fontSize * 0.75),
 });
 
-export const getCellStyle = (width, textAlign) => ({
-  width,
-  flexGrow: width,
-  paddingHorizontal: spacing.md,
-  paddingVertical: spacing.sm,
+/** Spare width goes to the columns whose text would otherwise wrap. */
+export const getCellStyle = ({minWidth, fullWidth}, textAlign) => ({
+  width: minWidth + 2 * spacing.sm,
+  flexGrow: fullWidth - minWidth + 1,
+  padding: spacing.sm,
   textAlign: textAlign ?? 'left',
 });
 
@@ -82,16 +83,20 @@ export default createThemedStyles(colors => ({
   listItem: {flexDirection: 'row', gap: spacing.sm},
   listMarker: {minWidth: spacing.md},
 
+  // Translucent, because a table can stand on any container.
   table: {
     flexGrow: 0,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: getTintColor(colors.text),
     borderRadius: radius.field,
   },
-  tableHeader: {flexDirection: 'row', backgroundColor: colors.surfaceRaised},
+  tableHeader: {
+    flexDirection: 'row',
+    backgroundColor: getTintColor(colors.textHint),
+  },
   tableRow: {
     flexDirection: 'row',
     borderTopWidth: 1,
-    borderColor: colors.border,
+    borderColor: getTintColor(colors.text),
   },
 }));

@@ -1,14 +1,14 @@
 import createThemedStyles from '../createThemedStyles';
 import {radius, sizes, spacing} from '../tokens/spacing';
 
-export const HANDOUT_FONT_SIZE = 19;
+export const HANDOUT_FONT_SIZE = 18;
 
 export default createThemedStyles(colors => ({
   content: {flexGrow: 1, paddingHorizontal: sizes.screenMargin},
   page: {
     flexGrow: 1,
     gap: spacing.lg,
-    paddingHorizontal: spacing.lg + spacing.xs,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
     borderWidth: 1,
     borderColor: colors.highlight,
