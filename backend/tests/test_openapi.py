@@ -5,7 +5,9 @@ import schemathesis
 from django.conf import settings as django_settings
 from django.core.signals import request_finished, request_started
 from django.db import close_old_connections
-from hypothesis import HealthCheck, settings
+from hypothesis import HealthCheck, given, settings
+from hypothesis import strategies as st
+from schemathesis import GenerationMode
 from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import (
     content_type_conformance,
@@ -17,11 +19,9 @@ from config.wsgi import application
 from tests.client import build_path
 from tests.sample_records import REFERENCES
 
-schema = schemathesis.openapi.from_path(
-    django_settings.BASE_DIR / "openapi.yaml",
-    config=schemathesis.Config.from_dict({"phases": {"coverage": {"enabled": False}}}),
-)
+schema = schemathesis.openapi.from_path(django_settings.BASE_DIR / "openapi.yaml")
 schema.app = application
+OPERATIONS = [result.ok() for result in schema.get_all_operations()]
 
 
 @pytest.fixture(autouse=True)
@@ -46,9 +46,11 @@ def point_at_records(case, records):
                 case.body[field_name] = record[field_name]
 
 
-@schema.parametrize()
-@settings(max_examples=10, derandomize=True, deadline=None, suppress_health_check=list(HealthCheck))
-def test_response_is_within_the_schema(case, api_client, records):
+@pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
+@given(data=st.data())
+@settings(max_examples=6, derandomize=True, deadline=None, suppress_health_check=list(HealthCheck))
+def test_response_is_within_the_schema(operation, api_client, records, data):
+    case = data.draw(st.one_of(operation.as_strategy(mode) for mode in GenerationMode))
     point_at_records(case, records)
 
     case.call_and_validate(

@@ -2,6 +2,7 @@ from collections.abc import Mapping
 from typing import Any
 
 import orjson
+from rest_framework.negotiation import DefaultContentNegotiation
 from rest_framework.renderers import BaseRenderer
 
 
@@ -17,3 +18,10 @@ class JsonRenderer(BaseRenderer):
         renderer_context: Mapping[str, Any] | None = None,
     ) -> bytes:
         return b"" if data is None else orjson.dumps(data)
+
+
+class JsonContentNegotiation(DefaultContentNegotiation):
+    """Ignores `Accept`, so that a client that asks for a PDF can still get a JSON error."""
+
+    def select_renderer(self, *args: Any, **kwargs: Any) -> tuple[BaseRenderer, str]:
+        return JsonRenderer(), JsonRenderer.media_type

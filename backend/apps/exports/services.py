@@ -1,5 +1,6 @@
 """Loads an export document into a profile."""
 
+from collections import Counter
 from dataclasses import dataclass
 from functools import cache
 from typing import Any
@@ -14,7 +15,7 @@ from apps.profiles.models import Profile
 from apps.records.models import Deletion, Record
 from apps.records.references import get_references
 from apps.records.revisions import Revision, begin_revision
-from apps.scenarios.services import check_role_limit
+from apps.scenarios.services import check_role_counts, check_role_limit
 from apps.sync.record_types import RECORD_MODELS
 from apps.trash.restoration import find_restore_conflict, restore_records
 
@@ -31,6 +32,7 @@ class ImportResult:
 def import_document(profile: Profile, document: Any) -> ImportResult:
     """Merge `document` into the records of `profile`, all or nothing."""
     collections = parse_export_document(document)
+    check_role_counts(Counter(role["scenarioId"] for role in document.get("roles", [])).values())
     result = ImportResult()
     with begin_revision(profile) as revision:
         owned_ids = _read_ids(Q(owner=profile))

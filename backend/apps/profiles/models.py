@@ -27,6 +27,8 @@ class Profile(AbstractBaseUser):
 
     # Only `begin_revision` writes these counters. Save a profile with `update_fields`.
     revision = models.PositiveBigIntegerField(default=0)
+    # The last revision that changed each entity type, so that a sync skips unchanged tables.
+    entity_revisions = models.JSONField(default=dict)
     last_creation_index = models.PositiveBigIntegerField(default=0)
     record_count = models.IntegerField(default=0)
     text_bytes = models.BigIntegerField(default=0)

@@ -21,6 +21,13 @@ from apps.records.models import PurgedRecord, Record
 WRITE_BATCH_SIZE = 500
 TIMESTAMP_RESOLUTION = timedelta(milliseconds=1)
 TEXT_FIELD_TYPES = (models.CharField, models.TextField, models.JSONField, ArrayField)
+PROFILE_COUNTER_FIELDS = (
+    "revision",
+    "entity_revisions",
+    "last_creation_index",
+    "record_count",
+    "text_bytes",
+)
 
 
 class ProfileLimitError(ApiError):
@@ -32,7 +39,6 @@ class Revision:
 
     def __init__(self, profile: Profile) -> None:
         self.profile = profile
-        self.number = profile.revision
         self.timestamp = get_current_timestamp()
 
     def save_records(self, records: Iterable[Record], *, keep_timestamps: bool = False) -> None:
@@ -45,7 +51,7 @@ class Revision:
         for record in records:
             record.normalize_values()
             record.owner_id = self.profile.id
-            record.revision = self.number
+            record.revision = self._stamp_table(type(record))
             if not keep_timestamps:
                 self._advance_timestamps(record)
             if record._state.adding:
@@ -61,10 +67,11 @@ class Revision:
             self._insert_rows(model, model_records)
 
     def mark_deleted(self, records: models.QuerySet[Record], deletion_id: models.Subquery) -> int:
-        return records.update(deletion=deletion_id, deleted_at=self.timestamp, revision=self.number)
+        number = self._stamp_table(records.model)
+        return records.update(deletion=deletion_id, deleted_at=self.timestamp, revision=number)
 
     def mark_restored(self, records: models.QuerySet[Record]) -> None:
-        records.update(deletion=None, deleted_at=None, revision=self.number)
+        records.update(deletion=None, deleted_at=None, revision=self._stamp_table(records.model))
 
     def purge_records(self, records: models.QuerySet[Record]) -> None:
         """Hard-delete the soft-deleted `records`, and keep their ids for sync."""
@@ -82,6 +89,11 @@ class Revision:
         self.profile.record_count -= len(rows)
         self.profile.text_bytes -= sum(row.text_bytes for row in rows)
         records.only("id").delete()
+
+    def _stamp_table(self, model: type[Record]) -> int:
+        """Note that this revision changes the table of `model`, and return the revision number."""
+        self.profile.entity_revisions[model.entity_type] = self.profile.revision
+        return self.profile.revision
 
     def _advance_timestamps(self, record: Record) -> None:
         if record._state.adding:
@@ -141,9 +153,7 @@ def begin_revision(profile: Profile) -> Iterator[Revision]:
         locked_profile = lock_profile(profile)
         locked_profile.revision += 1
         yield Revision(locked_profile)
-        locked_profile.save(
-            update_fields=["revision", "last_creation_index", "record_count", "text_bytes"]
-        )
+        locked_profile.save(update_fields=PROFILE_COUNTER_FIELDS)
 
 
 def is_primary_key_violation(error: IntegrityError) -> bool:

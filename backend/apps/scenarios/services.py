@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from uuid import UUID
 
 from django.db.models import Count
@@ -18,8 +19,12 @@ class RoleLimitError(ApiError):
 
 def check_role_limit(profile: Profile) -> None:
     """Raise if a scenario of `profile` has too many roles. Call it after adding roles."""
-    role_counts = Role.objects.filter_live(profile).values("scenario_id").annotate(count=Count("*"))
-    if role_counts.filter(count__gt=MAX_ROLES_PER_SCENARIO).exists():
+    scenarios = Role.objects.filter_live(profile).values("scenario_id").annotate(count=Count("*"))
+    check_role_counts(scenarios.values_list("count", flat=True))
+
+
+def check_role_counts(role_counts: Iterable[int]) -> None:
+    if max(role_counts, default=0) > MAX_ROLES_PER_SCENARIO:
         raise RoleLimitError(f"A scenario holds at most {MAX_ROLES_PER_SCENARIO} roles.")
 
 

@@ -52,11 +52,13 @@ class SyncPage:
             self.cursor.target_revision = self.profile.revision
 
         for table in SYNCED_TABLES[self.cursor.table_index :]:
-            rows = self._filter_pending_rows(table)
-            if issubclass(table, Record):
-                self._add_records(rows)
-            else:
-                self._add_purged_ids(rows)
+            if issubclass(table, PurgedRecord):
+                self._add_purged_ids(self._filter_pending_rows(table))
+            elif (
+                self.profile.entity_revisions.get(table.entity_type, 0)
+                > self.cursor.synced_revision
+            ):
+                self._add_records(self._filter_pending_rows(table))
             if self._is_full:
                 return
             self.cursor.advance_to_next_table()

@@ -97,6 +97,7 @@ REST_FRAMEWORK = {
     "DEFAULT_THROTTLE_CLASSES": ["apps.common.throttles.RequestThrottle"],
     "DEFAULT_PARSER_CLASSES": ["apps.common.parsers.JsonParser"],
     "DEFAULT_RENDERER_CLASSES": ["apps.common.renderers.JsonRenderer"],
+    "DEFAULT_CONTENT_NEGOTIATION_CLASS": "apps.common.renderers.JsonContentNegotiation",
     "DEFAULT_FILTER_BACKENDS": ["apps.common.filters.FilterBackend"],
     "DEFAULT_SCHEMA_CLASS": "apps.common.schema.ApiSchema",
     "EXCEPTION_HANDLER": "apps.common.exception_handler.handle_exception",

@@ -35,6 +35,7 @@ class Migration(migrations.Migration):
                 ("ai_uses_today", models.PositiveIntegerField(default=0)),
                 ("ai_day", models.DateField(default=django.utils.timezone.localdate)),
                 ("revision", models.PositiveBigIntegerField(default=0)),
+                ("entity_revisions", models.JSONField(default=dict)),
                 ("last_creation_index", models.PositiveBigIntegerField(default=0)),
                 ("record_count", models.IntegerField(default=0)),
                 ("text_bytes", models.BigIntegerField(default=0)),
