@@ -48,13 +48,14 @@ def wait_for_generator(ai_request: AiRequest) -> object:
 
 def run_generator_task(ai_request: AiRequest) -> object:
     timeout_seconds = ai_request.get_seconds_to_deadline()
-    result = generate_draft.apply_async(
-        (ai_request.kind, ai_request.prompt, ai_request.tone, ai_request.language),
-        argsrepr="(redacted)",  # Keeps the prompt out of the worker's log.
-        expires=timeout_seconds,
-        soft_time_limit=timeout_seconds,
-        time_limit=timeout_seconds + HARD_TIME_LIMIT_MARGIN_SECONDS,
-    )
+    arguments = (ai_request.kind, ai_request.prompt, ai_request.tone, ai_request.language)
+    options: dict[str, Any] = {
+        "argsrepr": "(redacted)",  # Keeps the prompt out of the worker's log.
+        "expires": timeout_seconds,
+        "soft_time_limit": timeout_seconds,
+        "time_limit": timeout_seconds + HARD_TIME_LIMIT_MARGIN_SECONDS,
+    }
+    result = generate_draft.apply_async(arguments, **options)
     # Celery's guard against waiting inside a task is process-wide, so an eager task in another
     # thread would trigger it.
     return result.get(ai_request.get_seconds_to_deadline(), disable_sync_subtasks=False)

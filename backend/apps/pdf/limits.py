@@ -4,7 +4,7 @@ MAX_CHARACTER_COUNT = 20_000_000
 # ReportLab holds every page in memory until the document is saved.
 MAX_PAGE_COUNT = 10_000
 # Shorter than the app's timeout for a file transfer, so that the app can show the reason.
-RENDER_TIMEOUT_SECONDS = 100
+RENDER_TIMEOUT_SECONDS = 150
 
 
 class DocumentTooLargeError(PayloadTooLargeError):

@@ -9,7 +9,8 @@ from apps.profiles.models import Language
 
 class CommaSeparatedChoiceField(serializers.MultipleChoiceField):
     def to_internal_value(self, data: Any) -> Any:
-        return super().to_internal_value([name for name in ",".join(data).split(",") if name])
+        names: Any = [name for name in ",".join(data).split(",") if name]
+        return super().to_internal_value(names)
 
 
 class PrintQuerySerializer(CamelCaseSerializer):

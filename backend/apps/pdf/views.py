@@ -30,10 +30,6 @@ MAX_FILE_STEM_LENGTH = 60
 class PdfView(APIView):
     throttle_classes = (RequestThrottle, FileThrottle)
 
-    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
-        """Allow `Accept: application/pdf`, although errors are rendered as JSON."""
-        return super().perform_content_negotiation(request, force=True)
-
     def get_record(self, model: type[RecordT], record_id: UUID) -> RecordT:
         return get_object_or_404(model.objects.filter_live(get_profile(self.request)), id=record_id)
 

@@ -28,7 +28,7 @@ from apps.pdf.typesetting.markdown import build_markdown
 from apps.pdf.typesetting.text import Box, draw_fitted_text
 
 APPENDIX_ITEM_TYPES = (LibraryItemType.NPC, LibraryItemType.LOCATION, LibraryItemType.READ_ALOUD)
-CHAPTER_REQUIRED_HEIGHT = 150
+CHAPTER_REQUIRED_HEIGHT = 190
 COVER_PADDING = 28
 
 

@@ -41,7 +41,7 @@ def build_organizer_sheets(cast: list[CastMember], labels: dict[str, str]) -> li
 def build_subtitle(member: CastMember, labels: dict[str, str]) -> str:
     player_name = member.role.player_name
     casting = labels["played_by"].format(name=player_name) if player_name else labels["not_cast"]
-    return " · ".join([*(faction.name for faction in member.public_factions), casting])
+    return " · ".join([casting, *(faction.name for faction in member.public_factions)])
 
 
 def build_faction_entries(factions: list[Faction], labels: dict[str, str]) -> list[Entry]:

@@ -35,11 +35,11 @@ def build_player_sheets(
                     labels[name]: [Entry(text=getattr(member.role, name))]
                     for name in selected_fields
                 },
-                labels["factions"]: build_faction_entries(member.factions, labels),
+                labels["where_you_belong"]: build_faction_entries(member.factions, labels),
                 labels["what_you_know"]: [
                     Entry(text=part.player_text) for part in plot_parts[member.role.id]
                 ],
-                labels["relationships"]: build_relationship_entries(relationships[member.role.id]),
+                labels["who_you_know"]: build_relationship_entries(relationships[member.role.id]),
             },
         )
         for member in cast

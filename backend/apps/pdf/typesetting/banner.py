@@ -1,9 +1,12 @@
+from textwrap import shorten
+
 from reportlab.lib.colors import Color
 
 from apps.pdf.typesetting import artwork, styles
 from apps.pdf.typesetting.flowables import FullWidthFlowable, draw_label
 from apps.pdf.typesetting.text import Box, draw_fitted_text
 
+MAX_SUBTITLE_LENGTH = 220
 PADDING = 20
 SHIELD_WIDTH = 55
 SHIELD_HEIGHT = 66
@@ -25,7 +28,7 @@ class Banner(FullWidthFlowable):
         super().__init__()
         self.label = label
         self.title = title
-        self.subtitle = subtitle
+        self.subtitle = shorten(subtitle, MAX_SUBTITLE_LENGTH, placeholder=" …")
         self.colour = colour
         self.faction_name = faction_name
         self.spaceAfter = 8

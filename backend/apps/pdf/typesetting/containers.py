@@ -8,7 +8,7 @@ from reportlab.lib.colors import Color
 from reportlab.platypus import Flowable
 
 from apps.pdf.typesetting import styles
-from apps.pdf.typesetting.text import build_paragraph
+from apps.pdf.typesetting.text import build_fitted_paragraph, build_paragraph
 
 BAR_WIDTH = 2.5
 SIDE_HEADING_WIDTH = 112
@@ -104,7 +104,7 @@ class SideHeadingBlock(Container):
     def __init__(self, heading: list[Flowable], content: list[Flowable]) -> None:
         super().__init__(content)
         self.heading = Container(heading)
-        self.spaceAfter = 12
+        self.spaceAfter = 9
 
     def wrap(self, available_width: float, available_height: float) -> tuple[float, float]:
         super().wrap(available_width, available_height)
@@ -127,6 +127,9 @@ class SideHeadingBlock(Container):
 
 def build_side_heading_block(heading: str, caption: str, content: list[Flowable]) -> Flowable:
     return SideHeadingBlock(
-        [build_paragraph(heading, styles.SIDE_HEADING), build_paragraph(caption, styles.CAPTION)],
+        [
+            build_fitted_paragraph(heading, styles.SIDE_HEADING, SIDE_HEADING_WIDTH),
+            build_paragraph(caption, styles.CAPTION),
+        ],
         content,
     )

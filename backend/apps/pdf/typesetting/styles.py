@@ -2,6 +2,7 @@
 
 import colorsys
 from functools import cache
+from typing import Any
 
 from reportlab.lib.colors import Color, HexColor, white
 from reportlab.lib.enums import TA_CENTER, TA_RIGHT
@@ -32,7 +33,7 @@ def set_lightness(colour: Color, lightness: float) -> Color:
 
 @cache
 def create_style(
-    font_name: str, font_size: float, leading: float, **attributes: object
+    font_name: str, font_size: float, leading: float, **attributes: Any
 ) -> ParagraphStyle:
     return ParagraphStyle("base", textColor=TEXT_COLOUR, allowWidows=0).clone(
         font_name, fontName=font_name, fontSize=font_size, leading=leading, **attributes

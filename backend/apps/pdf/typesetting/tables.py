@@ -46,16 +46,16 @@ def build_table_row(
     is_header: bool = False,
 ) -> Table:
     """Make one row a Table: a Table of many rows takes quadratic time to split into pages."""
-    rule = (1, styles.TEXT_COLOUR) if is_header else (0.5, styles.RULE_COLOUR)
+    rule_width, rule_colour = (1, styles.TEXT_COLOUR) if is_header else (0.5, styles.RULE_COLOUR)
     return Table(
-        [cells],
+        [list(cells)],
         colWidths=[f"{weight / sum(column_weights):%}" for weight in column_weights],
         style=[
             ("VALIGN", (0, 0), (-1, -1), "TOP"),
             ("LEFTPADDING", (0, 0), (-1, -1), 0),
             ("TOPPADDING", (0, 0), (-1, -1), 4),
             ("BOTTOMPADDING", (0, 0), (-1, -1), 4),
-            ("LINEBELOW", (0, 0), (-1, -1), *rule),
+            ("LINEBELOW", (0, 0), (-1, -1), rule_width, rule_colour),
         ],
         # A row splits only if both parts are at least this many points high.
         splitInRow=40,
