@@ -12,9 +12,10 @@ const renderEditor = async (scenes, {campaigns = [], sceneIndex} = {}) => {
   const routes = [
     {name: 'AdventureEditor', params: {adventureId: adventure.id, sceneIndex}},
   ];
-  const app = await renderApp({records: {adventures: [adventure], campaigns}});
-  // The editor reads its record once, so it opens after the first sync.
-  await app.restartApp({routes});
+  const app = await renderApp({
+    records: {adventures: [adventure], campaigns},
+    routes,
+  });
   return {...app, routes};
 };
 

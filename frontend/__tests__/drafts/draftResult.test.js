@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {buildAdventure} from '../support/recordBuilders';
+import {buildAdventure, buildLibraryItem} from '../support/recordBuilders';
 import renderApp from '../support/renderApp';
 import {enterText, pressButton} from '../support/userActions';
 
@@ -118,6 +118,24 @@ describe('Replace fields', () => {
       'The Silent Bell',
     );
     expect(server.getRequests('PUT /adventures/:id')).toEqual([]);
+  });
+
+  it('keeps the aliases of an NPC', async () => {
+    const npc = buildLibraryItem({body: 'Rows the ferry.', aliases: ['Mar']});
+    const {server} = await renderApp({
+      records: {libraryItems: [npc]},
+      routes: [{name: 'LibraryItemDetail', params: {itemId: npc.id}}],
+    });
+
+    await pressButton('AI draft');
+    await pressButton('Generate');
+    await pressButton('Replace fields');
+    await pressButton('Replace');
+    await screen.findByText('Saved');
+
+    expect(server.getRecords('libraryItems')).toMatchObject([
+      {id: npc.id, title: 'Marta the Ferrywoman', aliases: ['Mar']},
+    ]);
   });
 
   it('is not offered for a draft of another kind', async () => {

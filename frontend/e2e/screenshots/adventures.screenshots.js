@@ -21,6 +21,13 @@ const test = screenshotTest.extend({
     provide(({title}) =>
       page.getByRole('button', {name: title}).first().click(),
     ),
+
+  openExampleAdventure: ({app, example, pressRow}, provide) =>
+    provide(async () => {
+      await app.open();
+      await pressRow(example.campaigns[0]);
+      await pressRow(example.adventures[1]);
+    }),
 });
 
 test('campaign', async ({
@@ -92,16 +99,13 @@ test('empty campaign and adventure', async ({
 
 test('adventure', async ({
   page,
-  app,
   t,
   example,
   capture,
   pressButton,
-  pressRow,
+  openExampleAdventure,
 }) => {
-  await app.open();
-  await pressRow(example.campaigns[0]);
-  await pressRow(example.adventures[1]);
+  await openExampleAdventure();
   await capture('adventure-detail');
 
   await pressButton('common.moreActions');
@@ -123,10 +127,16 @@ test('adventure', async ({
   await capture('adventure-editor-new-scene');
 });
 
-test('run mode', async ({app, t, example, capture, pressButton, pressRow}) => {
-  await app.open();
-  await pressRow(example.campaigns[0]);
-  await pressRow(example.adventures[1]);
+test('run mode', async ({
+  app,
+  t,
+  example,
+  capture,
+  pressButton,
+  pressRow,
+  openExampleAdventure,
+}) => {
+  await openExampleAdventure();
   await pressButton('adventures.run');
   await capture('run-mode');
 
@@ -161,17 +171,14 @@ test('AI draft', async ({
   page,
   app,
   t,
-  example,
   capture,
   pressButton,
-  pressRow,
+  openExampleAdventure,
 }) => {
   const promptField = page.getByLabel(t('drafts.prompt'));
   const prompt = t('drafts.promptExamples.npc');
   const resultTitle = page.getByText(t('drafts.resultTitle'));
-  await app.open();
-  await pressRow(example.campaigns[0]);
-  await pressRow(example.adventures[1]);
+  await openExampleAdventure();
   await pressButton('common.aiDraft');
   await capture('draft-input');
 
@@ -205,17 +212,13 @@ test('AI draft', async ({
 });
 
 test('AI draft limit', async ({
-  app,
   api,
-  example,
   capture,
   pressButton,
-  pressRow,
+  openExampleAdventure,
 }) => {
   await exhaustDraftQuota(api);
-  await app.open();
-  await pressRow(example.campaigns[0]);
-  await pressRow(example.adventures[1]);
+  await openExampleAdventure();
   await pressButton('common.aiDraft');
   await pressButton('drafts.generate');
   await capture('draft-limit');

@@ -8,7 +8,7 @@ const DRAFT_TIMEOUT_MS = 60_000;
  * Resolves to the validated fields of a new draft. Rejects on a timeout, on a
  * failed draft and on invalid output.
  *
- * @param {import('./apiSchema').DraftRequest} request
+ * @param {import('./apiSchema').DraftParametersRequest} request
  */
 export const postDraftRequest = async request => {
   const {data, status} = await httpClient.post('/ai/draft', request, {

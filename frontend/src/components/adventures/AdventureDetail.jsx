@@ -9,6 +9,7 @@ import Button from '../common/Button';
 import CoverScreen from '../common/covers/CoverScreen';
 import BottomBar from '../common/screen/BottomBar';
 import ScreenList from '../common/screen/ScreenList';
+import DraftButton from '../drafts/DraftButton';
 import DraftSheet from '../drafts/DraftSheet';
 import AutoLinkProvider from '../markdown/AutoLinkProvider';
 import PrintSheet from '../print/PrintSheet';
@@ -58,14 +59,7 @@ const AdventureDetail = ({adventure}) => {
         />
       </AutoLinkProvider>
       <BottomBar>
-        <Button
-          variant="secondary"
-          icon="wand-magic-sparkles"
-          iconColor="highlight"
-          label={t('common.aiDraft')}
-          onPress={draftSheet.openSheet}
-          style={layout.grow}
-        />
+        <DraftButton onPress={draftSheet.openSheet} />
         <Button
           icon="play"
           label={isStarted ? t('adventures.resume') : t('adventures.run')}
