@@ -22,7 +22,7 @@ const DocumentSummary = ({documentType, entityType, title}) => {
             context: entityType,
           })}
         </AppText>
-        {DOCUMENT_TYPES[documentType].visibility === 'organizer' && (
+        {DOCUMENT_TYPES[documentType].isOrganizerOnly && (
           <Badge
             tone="accent"
             icon="lock"

@@ -1,17 +1,25 @@
 import {useTranslation} from 'react-i18next';
 import useIsOffline from '../../hooks/useIsOffline';
+import layout from '../../styles/base/layout';
+import AppText from '../common/AppText';
 import Button from '../common/Button';
+import Card from '../common/Card';
+import LinkButton from '../common/LinkButton';
 import Notice from '../common/Notice';
+import Spinner from '../common/Spinner';
 
 const PrintFooter = ({isPrinting, hasNoRoles, error, onPrint, onCancel}) => {
   const {t} = useTranslation();
   const isOffline = useIsOffline();
   if (isPrinting) {
     return (
-      <>
-        <Button label={t('print.creating')} isLoading />
-        <Button variant="text" label={t('common.cancel')} onPress={onCancel} />
-      </>
+      <Card tone="accent" style={layout.wideRow}>
+        <Spinner />
+        <AppText aria-live="polite" variant="rowTitle" style={layout.fill}>
+          {t('print.creating')}
+        </AppText>
+        <LinkButton label={t('common.cancel')} onPress={onCancel} />
+      </Card>
     );
   }
 

@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import usePrintedRoleCount from '../../hooks/print/usePrintedRoleCount';
@@ -28,6 +29,13 @@ const PrintSheet = ({isVisible, onClose, entityType, record}) => {
     onShared: onClose,
   });
 
+  // Secrets that were switched on for one print must be off for the next.
+  useEffect(() => {
+    if (isVisible) {
+      reset();
+    }
+  }, [isVisible, reset]);
+
   const closeSheet = () => {
     resetPrintJob();
     onClose();
@@ -37,8 +45,6 @@ const PrintSheet = ({isVisible, onClose, entityType, record}) => {
     <Sheet
       isVisible={isVisible}
       onClose={closeSheet}
-      // Secrets that were switched on for one print must be off for the next.
-      onHidden={reset}
       title={t('common.print')}
       headerAccessory={
         roleCount !== null && (

@@ -2,10 +2,7 @@ import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {fetchPdf} from '../../services/pdfService';
 import getRecordTitle from '../../utilities/getRecordTitle';
-import {
-  buildPdfFileName,
-  buildPdfRequest,
-} from '../../utilities/print/pdfRequest';
+import buildPdfRequest from '../../utilities/print/buildPdfRequest';
 import useDeviceServices from '../useDeviceServices';
 import usePaperOptions from './usePaperOptions';
 
@@ -35,7 +32,7 @@ const usePrintJob = ({entityType, record, onShared}) => {
       `print.documents.${documentOptions.documentType}.name`,
       {context: entityType},
     );
-    const fileName = buildPdfFileName(getRecordTitle(record), documentName);
+    const fileName = `${getRecordTitle(record)} - ${documentName}.pdf`;
 
     abortControllerRef.current = new AbortController();
     const {signal} = abortControllerRef.current;

@@ -1,24 +1,23 @@
 import {OPTIONAL_FIELD_NAMES} from '../playerView/buildPlayerSheet';
 
 /**
- * `visibility` says who may read a document, `optionalFields` what it prints
- * only on request, and `hasSheetPerRole` whether its pages are handed out singly.
+ * `optionalFields` are printed only on request. A document with
+ * `hasSheetPerRole` offers double-sided printing.
  */
 export const DOCUMENT_TYPES = {
   playerSheets: {
-    visibility: 'player',
     optionalFields: OPTIONAL_FIELD_NAMES,
     hasSheetPerRole: true,
   },
   organizerSheets: {
-    visibility: 'organizer',
+    isOrganizerOnly: true,
     optionalFields: [],
     hasSheetPerRole: true,
   },
-  castList: {visibility: 'player', optionalFields: []},
-  badges: {visibility: 'player', optionalFields: ['faction']},
-  booklet: {visibility: 'organizer', optionalFields: []},
-  handout: {visibility: 'player', optionalFields: []},
+  castList: {optionalFields: []},
+  badges: {optionalFields: ['faction']},
+  booklet: {isOrganizerOnly: true, optionalFields: []},
+  handout: {optionalFields: []},
 };
 
 /** The first document type of each list is the default. */
