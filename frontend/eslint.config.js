@@ -71,6 +71,8 @@ module.exports = [
       'import/named': 'error',
       'import/no-duplicates': 'error',
       'import/no-extraneous-dependencies': 'error',
+      // Only relative paths: the resolver does not read the `exports` of a package.
+      'import/no-unresolved': ['error', {ignore: ['^[^.]']}],
       'no-empty': 'error',
     },
   },
