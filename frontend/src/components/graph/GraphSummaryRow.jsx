@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import useStyles from '../../hooks/useStyles';
 import graphStyles from '../../styles/components/graph';
-import {MAX_SCALE} from '../../utilities/graph/viewport';
+import {INITIAL_VIEWPORT, MAX_SCALE} from '../../utilities/graph/viewport';
 import IconButton from '../common/IconButton';
 import ListRow from '../common/ListRow';
 
@@ -28,13 +28,15 @@ const GraphSummaryRow = ({nodeCount, roleCount, graphViewport}) => {
       }
       accessory={
         <View style={styles.zoomButtons}>
-          <IconButton
-            icon="expand"
-            variant="plain"
-            color="text"
-            label={t('relationships.graph.showAll')}
-            onPress={resetViewport}
-          />
+          {viewport !== INITIAL_VIEWPORT && (
+            <IconButton
+              icon="expand"
+              variant="plain"
+              color="text"
+              label={t('relationships.graph.showAll')}
+              onPress={resetViewport}
+            />
+          )}
           <IconButton
             icon="magnifying-glass-plus"
             variant="plain"
