@@ -6,12 +6,13 @@ export default StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
+    columnGap: 0,
     rowGap: spacing.md,
     paddingVertical: spacing.xxl,
     paddingHorizontal: spacing.sm,
   },
   codeGroup: {
-    minWidth: '20%',
+    minWidth: '19%',
     fontVariant: ['tabular-nums'],
   },
 });
