@@ -16,6 +16,9 @@ import {
   buildRole,
 } from './recordBuilders';
 
+// d3-force schedules one frame even for a simulation that is stopped at once.
+jest.useFakeTimers();
+
 const CANVAS_SIZE = {width: 358, height: 500};
 const ROLES = times(40, index =>
   buildRole(`role-${index}`, {factionId: `faction-${index % 4}`}),
