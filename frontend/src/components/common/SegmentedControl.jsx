@@ -45,9 +45,12 @@ const SegmentedControl = ({
         onLayout={({nativeEvent: {layout}}) =>
           setLayoutByValue(layouts => ({...layouts, [option.value]: layout}))
         }
-        style={styles.segment}>
+        style={[styles.segment, option.icon && styles.iconSegment]}>
         {option.icon && <Icon name={option.icon} color={color} />}
-        <AppText variant="label" color={color}>
+        <AppText
+          variant="label"
+          color={color}
+          style={option.icon && styles.iconSegmentLabel}>
           {option.label}
         </AppText>
       </Touchable>

@@ -20,7 +20,7 @@ const StatCard = ({value, suffix, label, color = 'text', onPress}) => {
         )}
       </AppText>
       <View style={layout.row}>
-        <AppText variant="caption" color="textHint">
+        <AppText variant="caption" color="textHint" style={layout.shrink}>
           {label}
         </AppText>
         {onPress && <Icon name="chevron-right" size={9} color="textHint" />}

@@ -13,8 +13,7 @@ import GroupedRow from '../common/GroupedRow';
 import RowGroup from '../common/RowGroup';
 import DetailActions from '../common/screen/DetailActions';
 import DetailHeading from '../common/screen/DetailHeading';
-import Screen from '../common/screen/Screen';
-import ScreenHeader from '../common/screen/ScreenHeader';
+import DetailScreen from '../common/screen/DetailScreen';
 import ScreenList from '../common/screen/ScreenList';
 import SectionHeader from '../common/SectionHeader';
 import AddFirstRoleRow from '../roles/AddFirstRoleRow';
@@ -63,8 +62,9 @@ const FactionDetail = ({faction}) => {
   );
 
   return (
-    <Screen>
-      <ScreenHeader>
+    <DetailScreen
+      title={faction.name}
+      actions={
         <DetailActions
           onEdit={() =>
             navigation.push('FactionEditor', {scenarioId, factionId})
@@ -72,7 +72,7 @@ const FactionDetail = ({faction}) => {
           menuTitle={faction.name}
           menuActions={[pinAction, deleteAction]}
         />
-      </ScreenHeader>
+      }>
       <ScreenList
         data={members}
         ListHeaderComponent={header}
@@ -93,7 +93,7 @@ const FactionDetail = ({faction}) => {
         label={t('roles.new')}
         onPress={() => navigation.push('RoleEditor', {scenarioId, factionId})}
       />
-    </Screen>
+    </DetailScreen>
   );
 };
 

@@ -11,8 +11,7 @@ import hasText from '../../utilities/hasText';
 import Badge from '../common/Badge';
 import EmptyState from '../common/EmptyState';
 import DetailActions from '../common/screen/DetailActions';
-import Screen from '../common/screen/Screen';
-import ScreenHeader from '../common/screen/ScreenHeader';
+import DetailScreen from '../common/screen/DetailScreen';
 import ScreenSectionList from '../common/screen/ScreenSectionList';
 import AutoLinkProvider from '../markdown/AutoLinkProvider';
 import AddToPlotBar from './AddToPlotBar';
@@ -57,8 +56,9 @@ const PlotDetail = ({plot}) => {
   };
 
   return (
-    <Screen>
-      <ScreenHeader>
+    <DetailScreen
+      title={plot.title}
+      actions={
         <DetailActions
           menuTitle={plot.title}
           menuActions={[pinAction, deleteAction]}
@@ -69,7 +69,7 @@ const PlotDetail = ({plot}) => {
             })
           }
         />
-      </ScreenHeader>
+      }>
       <AutoLinkProvider targetId={plot.scenarioId}>
         <ScreenSectionList
           sections={[castSection]}
@@ -91,7 +91,7 @@ const PlotDetail = ({plot}) => {
         plotPart={handOverSheet.item}
         {...handOverSheet.sheetProps}
       />
-    </Screen>
+    </DetailScreen>
   );
 };
 

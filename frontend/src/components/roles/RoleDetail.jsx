@@ -2,8 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import hasText from '../../utilities/hasText';
 import LinkButton from '../common/LinkButton';
-import Screen from '../common/screen/Screen';
-import ScreenHeader from '../common/screen/ScreenHeader';
+import DetailScreen from '../common/screen/DetailScreen';
 import ScreenScrollView from '../common/screen/ScreenScrollView';
 import RolePlotsSection from '../plots/RolePlotsSection';
 import RoleRelationshipsSection from '../relationships/RoleRelationshipsSection';
@@ -17,10 +16,7 @@ const RoleDetail = ({role}) => {
   const navigation = useNavigation();
   const labels = t('roles.fields', {returnObjects: true});
   return (
-    <Screen>
-      <ScreenHeader>
-        <RoleActions role={role} />
-      </ScreenHeader>
+    <DetailScreen title={role.name} actions={<RoleActions role={role} />}>
       <ScreenScrollView>
         <RoleHeading role={role} />
         <ProseCard
@@ -47,7 +43,7 @@ const RoleDetail = ({role}) => {
         <RoleRelationshipsSection role={role} />
         <RolePlotsSection role={role} />
       </ScreenScrollView>
-    </Screen>
+    </DetailScreen>
   );
 };
 

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/common/Button';
 import TextField from '../../components/common/forms/TextField';
@@ -20,6 +21,8 @@ const RoleEditorScreen = ({route}) => {
   const {t} = useTranslation();
   const {scenarioId, roleId, factionId = null} = route.params;
   const isOffline = useIsOffline();
+  // As a key, it remounts and so refocuses the name field for the next role.
+  const [submissionCount, setSubmissionCount] = useState(0);
   const returnToScenario = useReturnToScenario(scenarioId);
   const recordForm = useRecordForm({
     entityType: 'roles',
@@ -46,8 +49,7 @@ const RoleEditorScreen = ({route}) => {
     await recordForm.saveAndAddAnother({
       factionId: recordForm.getValues('factionId'),
     });
-    // The reset has unregistered the fields; they register in the next render.
-    requestAnimationFrame(() => recordForm.setFocus('name'));
+    setSubmissionCount(count => count + 1);
   };
 
   return (
@@ -67,6 +69,7 @@ const RoleEditorScreen = ({route}) => {
         )
       }>
       <TextField
+        key={submissionCount}
         control={control}
         name="name"
         label={labels.name}

@@ -8,8 +8,7 @@ export default createThemedStyles(colors => ({
   highlight: {backgroundColor: colors.highlightContainer},
 
   statCard: {
-    flexGrow: 1,
-    minWidth: 80,
+    flex: 1,
     gap: 0,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

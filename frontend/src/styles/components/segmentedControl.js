@@ -14,6 +14,9 @@ export default createThemedStyles(colors => ({
     paddingHorizontal: spacing.sm,
     paddingVertical: 11,
   },
+  // Four tabs with icons fit a screen of 320 points in every language.
+  iconSegment: {paddingHorizontal: 3},
+  iconSegmentLabel: {fontSize: 12},
   indicator: {
     position: 'absolute',
     top: spacing.xs,

@@ -44,7 +44,7 @@ const createStarPath = getRandom => {
 
 /**
  * Computes a cover from `seed`, usually a record id. `overrides` may fix the
- * `hue` and the `silhouette`.
+ * `hue`, the `silhouette` and the `moonOffset` to the left of the centre.
  */
 const createCoverScene = (seed, overrides = {}) => {
   const getRandom = createRandomGenerator(seed);
@@ -56,7 +56,7 @@ const createCoverScene = (seed, overrides = {}) => {
     hue,
     silhouette,
     moon: {
-      x: SCENE_WIDTH / 2 - getRandom(15, 55),
+      x: SCENE_WIDTH / 2 - (overrides.moonOffset ?? getRandom(30, 56)),
       y: getRandom(76, 84),
       radius: getRandom(19, 24),
     },
@@ -71,6 +71,7 @@ const createCoverScene = (seed, overrides = {}) => {
 export const BRAND_SCENE = createCoverScene('plotlantern', {
   hue: 350,
   silhouette: 'mountains',
+  moonOffset: 54,
 });
 
 export default createCoverScene;

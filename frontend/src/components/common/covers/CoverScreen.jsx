@@ -1,8 +1,8 @@
-import {useCallback, useState} from 'react';
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import IconButtonVariantContext from '../../../context/IconButtonVariantContext';
 import ScrollOffsetContext from '../../../context/ScrollOffsetContext';
+import useHeaderCollapse from '../../../hooks/useHeaderCollapse';
 import useStyles from '../../../hooks/useStyles';
 import screenStyles from '../../../styles/components/screen';
 import {durations} from '../../../styles/tokens/motion';
@@ -10,20 +10,13 @@ import HeaderBar from '../screen/HeaderBar';
 import Screen from '../screen/Screen';
 import CoverStatusBar from './CoverStatusBar';
 
-/** The scroll offset at which the hero's text reaches the header buttons. */
-const COLLAPSE_OFFSET = 36;
-
 /**
  * A detail screen whose header floats over a CoverHero, and becomes a solid bar
  * with the `title` when the content scrolls.
  */
 const CoverScreen = ({title, actions, children}) => {
   const styles = useStyles(screenStyles);
-  const [isCollapsed, setIsCollapsed] = useState(false);
-  const handleScrollOffset = useCallback(
-    offset => setIsCollapsed(offset > COLLAPSE_OFFSET),
-    [],
-  );
+  const {isCollapsed, handleScrollOffset} = useHeaderCollapse();
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isCollapsed ? 1 : 0, {duration: durations.short}),
   }));
