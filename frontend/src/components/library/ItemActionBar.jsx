@@ -4,6 +4,7 @@ import useSheetState from '../../hooks/useSheetState';
 import layout from '../../styles/base/layout';
 import Button from '../common/Button';
 import BottomBar from '../common/screen/BottomBar';
+import DraftButton from '../drafts/DraftButton';
 import DraftSheet from '../drafts/DraftSheet';
 
 /** The main action of an item's screen, which depends on its type. */
@@ -44,14 +45,7 @@ const ItemActionBar = ({item}) => {
       return (
         <>
           <BottomBar>
-            <Button
-              variant="secondary"
-              icon="wand-magic-sparkles"
-              iconColor="highlight"
-              label={t('common.aiDraft')}
-              onPress={draftSheet.openSheet}
-              style={layout.grow}
-            />
+            <DraftButton onPress={draftSheet.openSheet} />
           </BottomBar>
           <DraftSheet
             source={{entityType: 'libraryItems', record: item}}
