@@ -19,9 +19,12 @@ def worker(tmp_path_factory):
     queue_name = f"test-{uuid.uuid4()}"
     log_path = tmp_path_factory.mktemp("worker") / "worker.log"
     command = [sys.executable, "-m", "celery", "--app=config", "worker", "--concurrency=1"]
-    options = [f"--queues={queue_name}", f"--logfile={log_path}", "--loglevel=INFO"]
+    options = [f"--queues={queue_name}", "--loglevel=INFO"]
     environment = os.environ | {"DJANGO_SETTINGS_MODULE": "tests.settings"}
-    with subprocess.Popen([*command, *options], env=environment) as process:
+    with (
+        log_path.open("w") as log_file,
+        subprocess.Popen([*command, *options], env=environment, stderr=log_file) as process,
+    ):
         yield SimpleNamespace(queue_name=queue_name, log_path=log_path)
         process.terminate()
 
