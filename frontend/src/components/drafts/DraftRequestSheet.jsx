@@ -55,7 +55,7 @@ const DraftRequestSheet = ({
       headerAccessory={
         <Badge
           tone="highlight"
-          label={t('drafts.remainingCount', {remainingCount})}
+          label={t('drafts.remainingCount', {count: remainingCount})}
         />
       }
       footer={!isGenerating && footer}>
