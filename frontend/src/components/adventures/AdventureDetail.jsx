@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import useCurrentScene from '../../hooks/adventures/useCurrentScene';
 import useTrackRecent from '../../hooks/search/useTrackRecent';
 import useSheetState from '../../hooks/useSheetState';
-import layout from '../../styles/base/layout';
 import styles from '../../styles/screens/adventureDetail';
 import Button from '../common/Button';
 import CoverScreen from '../common/covers/CoverScreen';
