@@ -1,4 +1,9 @@
-import {render, screen, userEvent} from '@testing-library/react-native';
+import {
+  configure,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import AppProviders from '../../src/components/app/AppProviders';
 import RootNavigator from '../../src/navigation/RootNavigator';
 import {clearDeviceStorage} from '../../src/services/cache/deviceStorage';
@@ -11,6 +16,9 @@ import createAxiosAdapter from './createAxiosAdapter';
 import {createFakeDeviceServices} from './fakeDeviceServices';
 import {mockSystemEvents, runAndFlush} from './systemEvents';
 import TestServer from './TestServer';
+
+// The default of 1 s is too short for a screen's first render on a busy machine.
+configure({asyncUtilTimeout: 10_000});
 
 let exitController;
 

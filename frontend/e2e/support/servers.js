@@ -35,7 +35,7 @@ const WEB_SERVERS = [
       'create_database',
       'migrate',
       'flush --no-input',
-      `runserver ${API_PORT} --noreload`,
+      `runserver ${API_PORT} --noreload 2> e2e-django.log`,
     ]
       .map(command => `.venv/bin/python manage.py ${command}`)
       .join(' && '),
@@ -45,7 +45,8 @@ const WEB_SERVERS = [
   },
   {
     name: 'Celery',
-    command: '.venv/bin/celery --quiet --app config worker --concurrency 4',
+    command:
+      '.venv/bin/celery --quiet --app config worker --concurrency 4 2> e2e-celery.log',
     cwd: BACKEND_DIRECTORY,
     env: BACKEND_ENV,
   },
@@ -61,7 +62,7 @@ const WEB_SERVERS = [
     cwd: FRONTEND_DIRECTORY,
     // The first request builds the bundle, which takes minutes with a cold cache.
     url: `${PREVIEW_URL}/bundle.js`,
-    timeout: 300_000,
+    timeout: 600_000,
   },
 ];
 
