@@ -79,6 +79,13 @@ def test_block_longer_than_a_page_loses_no_word(print_handout, markdown):
     assert print_handout(markdown).text.count("ford") == 1500
 
 
+def test_table_rows_of_about_one_page_in_height_lose_no_word(print_handout):
+    header = "|" + "|".join(["a" * 36] * 12) + "\n" + "|-" * 12 + "\n"
+    rows = "".join("|" + "ford " * line_count + "\n" for line_count in range(55, 66))
+
+    assert print_handout(header + rows).text.count("ford") == 660
+
+
 def test_table_of_more_than_12_columns_is_printed_as_text(print_handout):
     assert "|a" * 13 in print_handout("|a" * 13 + "\n" + "|-" * 13).text
 

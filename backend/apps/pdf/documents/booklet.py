@@ -15,7 +15,6 @@ from apps.pdf.cast import get_sort_key
 from apps.pdf.documents.handout import add_handout
 from apps.pdf.limits import check_character_count
 from apps.pdf.typesetting import artwork, styles
-from apps.pdf.typesetting.containers import build_side_heading_block
 from apps.pdf.typesetting.contents import ChapterHeading, ContentsEntry
 from apps.pdf.typesetting.document import PdfDocument
 from apps.pdf.typesetting.flowables import (
@@ -25,6 +24,7 @@ from apps.pdf.typesetting.flowables import (
     build_section_label,
 )
 from apps.pdf.typesetting.markdown import build_markdown
+from apps.pdf.typesetting.rows import build_side_heading_row
 from apps.pdf.typesetting.text import Box, draw_fitted_text
 
 APPENDIX_ITEM_TYPES = (LibraryItemType.NPC, LibraryItemType.LOCATION, LibraryItemType.READ_ALOUD)
@@ -95,7 +95,7 @@ def build_items(items: list[LibraryItem]) -> Iterator[Flowable]:
     for item in items:
         yield RequiredSpace(SECTION_REQUIRED_HEIGHT)
         yield HRFlowable("100%", 0.5, color=styles.RULE_COLOUR, spaceAfter=8)
-        yield build_side_heading_block(item.title, " · ".join(item.tags), build_markdown(item.body))
+        yield build_side_heading_row(item.title, " · ".join(item.tags), build_markdown(item.body))
 
 
 def build_front_matter(

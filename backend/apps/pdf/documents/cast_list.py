@@ -9,13 +9,14 @@ from apps.pdf.cast import CastMember, get_faction_colour
 from apps.pdf.choices import DocumentType
 from apps.pdf.typesetting import artwork, styles
 from apps.pdf.typesetting.banner import Banner
+from apps.pdf.typesetting.containers import COLUMN_GAP
 from apps.pdf.typesetting.document import PdfDocument
 from apps.pdf.typesetting.flowables import (
     SECTION_REQUIRED_HEIGHT,
     FullWidthFlowable,
     RequiredSpace,
 )
-from apps.pdf.typesetting.tables import build_table_row
+from apps.pdf.typesetting.rows import RuledRow
 from apps.pdf.typesetting.text import Box, build_paragraph, draw_fitted_text
 from apps.scenarios.models import Faction
 
@@ -36,7 +37,8 @@ class FactionHeading(FullWidthFlowable):
     def draw(self) -> None:
         colour = get_faction_colour(self.faction)
         faction_name = self.faction.name if self.faction else ""
-        player_column_left = self.width * COLUMN_WEIGHTS[0] / sum(COLUMN_WEIGHTS)
+        role_column_width = (self.width - COLUMN_GAP) * COLUMN_WEIGHTS[0] / sum(COLUMN_WEIGHTS)
+        player_column_left = role_column_width + COLUMN_GAP
         artwork.draw_shield(self.canv, Box(0, 5, 20, 24), colour, faction_name)
         heading = faction_name or self.labels["no_faction"]
         draw_fitted_text(
@@ -73,5 +75,5 @@ def build_row(member: CastMember) -> Flowable:
     role_cell: list[Flowable] = [build_paragraph(member.role.name, styles.ROW_TITLE)]
     if other_faction_names := [faction.name for faction in member.public_factions[1:]]:
         role_cell.append(build_paragraph(" · ".join(other_faction_names), styles.CAPTION))
-    player_cell = build_paragraph(member.role.player_name, styles.ROW_TEXT)
-    return build_table_row([role_cell, player_cell], COLUMN_WEIGHTS)
+    player_name = build_paragraph(member.role.player_name, styles.ROW_TEXT)
+    return RuledRow([role_cell, [player_name]], COLUMN_WEIGHTS)

@@ -12,10 +12,11 @@ from apps.pdf.cast import get_faction_colour
 from apps.pdf.limits import check_character_count
 from apps.pdf.typesetting import styles
 from apps.pdf.typesetting.banner import Banner
-from apps.pdf.typesetting.containers import Panel, build_side_heading_block
+from apps.pdf.typesetting.containers import Panel
 from apps.pdf.typesetting.document import PdfDocument
 from apps.pdf.typesetting.flowables import build_divider, build_section_label
 from apps.pdf.typesetting.markdown import build_markdown
+from apps.pdf.typesetting.rows import build_side_heading_row
 from apps.pdf.typesetting.text import build_paragraph
 from apps.scenarios.models import Faction
 
@@ -76,5 +77,5 @@ def build_entry(entry: Entry, labels: dict[str, str]) -> list[Flowable]:
         notes.insert(0, build_paragraph(labels["organizer_only"], styles.PANEL_LABEL))
         content.append(Panel(notes, styles.PRIMARY_COLOUR, styles.PRIMARY_CONTAINER_COLOUR))
     if entry.heading:
-        return [build_side_heading_block(entry.heading, entry.caption, content)]
+        return [build_side_heading_row(entry.heading, entry.caption, content)]
     return content

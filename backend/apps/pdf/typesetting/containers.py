@@ -1,25 +1,19 @@
-"""Flowables that hold other flowables and can continue on the next page."""
+"""Flowables that hold other flowables and can continue on the next page.
 
-import math
-from copy import copy
-from typing import Self
+ReportLab's Table takes quadratic time to split into pages, and cannot split every tall row.
+"""
+
+from collections.abc import Iterable, Sequence
 
 from reportlab.lib.colors import Color
 from reportlab.platypus import Flowable
 
-from apps.pdf.typesetting import styles
-from apps.pdf.typesetting.text import build_fitted_paragraph, build_paragraph
-
 BAR_WIDTH = 2.5
-SIDE_HEADING_WIDTH = 112
-MIN_SPLIT_HEIGHT = 80
+COLUMN_GAP = 10
 
 
 class Container(Flowable):
-    """Stacks `content` inside a padding.
-
-    ReportLab's Table can do the same, but takes quadratic time to split into pages.
-    """
+    """Stacks `content` inside a padding."""
 
     left_padding = 0
     right_padding = 0
@@ -38,7 +32,7 @@ class Container(Flowable):
         self.bottom_offsets = []
         self.next_top_offset = self.vertical_padding
         for flowable in self.content:
-            _, height = flowable.wrapOn(self.canv, *self.get_free_size(available_height))
+            _, height = flowable.wrap(*self.get_free_size(available_height))
             bottom_offset = self.next_top_offset + height
             self.height = bottom_offset + self.vertical_padding
             if self.height > available_height:
@@ -53,21 +47,16 @@ class Container(Flowable):
             available_height - self.next_top_offset - self.vertical_padding,
         )
 
-    def split(self, available_width: float, available_height: float) -> list[Flowable]:
+    def split_content(
+        self, available_width: float, available_height: float
+    ) -> tuple[list[Flowable], list[Flowable]]:
+        """Return the content that fits, and the content for the next page."""
         self.wrap(available_width, available_height)
         fitting_count = len(self.bottom_offsets)
         head, tail = self.content[:fitting_count], self.content[fitting_count:]
-        if tail and (parts := tail[0].splitOn(self.canv, *self.get_free_size(available_height))):
-            head, tail = head + parts[:1], parts[1:] + tail[1:]
-        return [self.copy_with(head), self.create_continuation(tail)] if head and tail else []
-
-    def copy_with(self, content: list[Flowable]) -> Self:
-        container = copy(self)
-        container.content = content
-        return container
-
-    def create_continuation(self, content: list[Flowable]) -> Flowable:
-        return self.copy_with(content)
+        if tail and (parts := tail[0].split(*self.get_free_size(available_height))):
+            return head + parts[:1], parts[1:] + tail[1:]
+        return head, tail
 
     def draw(self) -> None:
         for flowable, bottom_offset in zip(self.content, self.bottom_offsets, strict=True):
@@ -88,6 +77,12 @@ class Panel(Container):
         self.spaceBefore = 3
         self.spaceAfter = 10
 
+    def split(self, available_width: float, available_height: float) -> list[Flowable]:
+        parts = self.split_content(available_width, available_height)
+        if not all(parts):
+            return []
+        return [Panel(content, self.bar_colour, self.fill_colour) for content in parts]
+
     def draw(self) -> None:
         self.canv.setFillColor(self.fill_colour)
         self.canv.rect(0, 0, self.width, self.height, stroke=0, fill=1)
@@ -96,40 +91,33 @@ class Panel(Container):
         super().draw()
 
 
-class SideHeadingBlock(Container):
-    """Content with its heading in a narrow column on the left."""
+class Row(Flowable):
+    """Cells side by side, which share the width in proportion to `column_weights`."""
 
-    left_padding = SIDE_HEADING_WIDTH + 12
+    cell_class = Container
 
-    def __init__(self, heading: list[Flowable], content: list[Flowable]) -> None:
-        super().__init__(content)
-        self.heading = Container(heading)
-        self.spaceAfter = 9
+    def __init__(self, cells: Iterable[list[Flowable]], column_weights: Sequence[float]) -> None:
+        super().__init__()
+        self.cells = [self.cell_class(content) for content in cells]
+        self.column_weights = column_weights
 
     def wrap(self, available_width: float, available_height: float) -> tuple[float, float]:
-        super().wrap(available_width, available_height)
-        self.heading.wrapOn(self.canv, SIDE_HEADING_WIDTH, math.inf)
-        self.height = max(self.height, self.heading.height)
+        content_width = available_width - COLUMN_GAP * (len(self.cells) - 1)
+        for cell, weight in zip(self.cells, self.column_weights, strict=True):
+            cell.wrap(content_width * weight / sum(self.column_weights), available_height)
+        self.width, self.height = available_width, max(cell.height for cell in self.cells)
         return self.width, self.height
 
     def split(self, available_width: float, available_height: float) -> list[Flowable]:
-        if available_height < MIN_SPLIT_HEIGHT:
+        """Split only if every cell can start on this page."""
+        self.wrap(available_width, available_height)
+        parts = [cell.split_content(cell.width, available_height) for cell in self.cells]
+        if any(tail and not head for head, tail in parts):
             return []
-        return super().split(available_width, available_height)
-
-    def create_continuation(self, content: list[Flowable]) -> Flowable:
-        return SideHeadingBlock([], content)
+        return [type(self)(cells, self.column_weights) for cells in zip(*parts, strict=True)]
 
     def draw(self) -> None:
-        self.heading.drawOn(self.canv, 0, self.height - self.heading.height)
-        super().draw()
-
-
-def build_side_heading_block(heading: str, caption: str, content: list[Flowable]) -> Flowable:
-    return SideHeadingBlock(
-        [
-            build_fitted_paragraph(heading, styles.SIDE_HEADING, SIDE_HEADING_WIDTH),
-            build_paragraph(caption, styles.CAPTION),
-        ],
-        content,
-    )
+        left = 0.0
+        for cell in self.cells:
+            cell.drawOn(self.canv, left, self.height - cell.height)
+            left += cell.width + COLUMN_GAP

@@ -3,12 +3,13 @@ from collections.abc import Iterator, Sequence
 from markdown_it.tree import SyntaxTreeNode
 from reportlab.lib.enums import TA_CENTER, TA_LEFT, TA_RIGHT
 from reportlab.lib.styles import ParagraphStyle
-from reportlab.platypus import Flowable, Paragraph, Table
+from reportlab.platypus import Flowable, Paragraph
 
 from apps.pdf.typesetting import styles
 from apps.pdf.typesetting.flowables import HEADING_REQUIRED_HEIGHT, RequiredSpace
 from apps.pdf.typesetting.fonts import PROSE_BOLD_FONT, PROSE_FONT
 from apps.pdf.typesetting.inline_markdown import convert_inline_markdown
+from apps.pdf.typesetting.rows import RuledRow
 
 MAX_COLUMN_COUNT = 12
 MAX_CELL_COUNT = 10_000
@@ -39,38 +40,14 @@ def can_typeset_tables(text: str) -> bool:
     )
 
 
-def build_table_row(
-    cells: Sequence[Flowable | list[Flowable]],
-    column_weights: Sequence[float],
-    *,
-    is_header: bool = False,
-) -> Table:
-    """Make one row a Table: a Table of many rows takes quadratic time to split into pages."""
-    rule_width, rule_colour = (1, styles.TEXT_COLOUR) if is_header else (0.5, styles.RULE_COLOUR)
-    return Table(
-        [list(cells)],
-        colWidths=[f"{weight / sum(column_weights):%}" for weight in column_weights],
-        style=[
-            ("VALIGN", (0, 0), (-1, -1), "TOP"),
-            ("LEFTPADDING", (0, 0), (-1, -1), 0),
-            ("TOPPADDING", (0, 0), (-1, -1), 4),
-            ("BOTTOMPADDING", (0, 0), (-1, -1), 4),
-            ("LINEBELOW", (0, 0), (-1, -1), rule_width, rule_colour),
-        ],
-        # A row splits only if both parts are at least this many points high.
-        splitInRow=40,
-    )
-
-
 def build_markdown_table(node: SyntaxTreeNode, prose_style: ParagraphStyle) -> Iterator[Flowable]:
     rows = [row.children for row_group in node.children for row in row_group.children]
     column_weights = [get_column_weight(column) for column in zip(*rows, strict=True)]
     is_wide = len(column_weights) >= WIDE_TABLE_COLUMN_COUNT
     font_size = WIDE_TABLE_FONT_SIZE if is_wide else prose_style.fontSize * TABLE_FONT_SCALE
     yield RequiredSpace(HEADING_REQUIRED_HEIGHT)
-    for index, row in enumerate(rows):
-        cells = [build_cell(cell, font_size) for cell in row]
-        yield build_table_row(cells, column_weights, is_header=index == 0)
+    for row in rows:
+        yield RuledRow(([build_cell(cell, font_size)] for cell in row), column_weights)
 
 
 def get_column_weight(cells: Sequence[SyntaxTreeNode]) -> int:
