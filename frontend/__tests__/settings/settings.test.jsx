@@ -94,6 +94,15 @@ describe('Export JSON', () => {
     });
   });
 
+  it('falls back to the cache behind a captive portal', async () => {
+    const {deviceServices, server} = await renderSettings();
+    server.stubRoute('GET /export', {status: 200, body: '<html>Log in</html>'});
+
+    expect(await exportJson(deviceServices)).toMatchObject({
+      note: 'partial (offline)',
+    });
+  });
+
   it('falls back to the cache after a 5xx', async () => {
     const {deviceServices, server} = await renderSettings();
     server.failNextRequest('GET /export');

@@ -1,4 +1,5 @@
 import {basename, dirname} from 'node:path';
+import {fileURLToPath} from 'node:url';
 
 export const filesByPath = new Map();
 const directories = new Set();
@@ -6,6 +7,12 @@ const directories = new Set();
 beforeEach(() => {
   filesByPath.clear();
   directories.clear();
+  // React Native's fetch also reads file URIs.
+  jest
+    .spyOn(global, 'fetch')
+    .mockImplementation(
+      async uri => new Response(filesByPath.get(fileURLToPath(uri))),
+    );
 });
 
 const assertExists = path => {
@@ -30,7 +37,11 @@ export default {
   exists: async path => directories.has(path),
   writeFile: async (path, content, encoding) =>
     writeBuffer(path, Buffer.from(content, encoding)),
-  readFile: async (path, encoding) => filesByPath.get(path).toString(encoding),
+  appendFile: async (path, content, encoding) =>
+    writeBuffer(
+      path,
+      Buffer.concat([filesByPath.get(path), Buffer.from(content, encoding)]),
+    ),
   stat: async path => ({size: filesByPath.get(path).length}),
   moveFile: async (source, targetPath) => {
     const sourcePath = source.replace('file://', '');

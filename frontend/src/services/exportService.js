@@ -1,12 +1,22 @@
+import ApiError from './ApiError';
 import httpClient, {FILE_TRANSFER_TIMEOUT_MS} from './httpClient';
 
 /** @typedef {import('./apiSchema').ExportDocument} ExportDocument */
 
-/** @returns {Promise<ExportDocument>} */
-export const fetchExportDocument = async () => {
-  const {data} = await httpClient.get('/export', {
+/** Resolves to the export's JSON text: parsing a large one would block input. */
+export const fetchExportText = async () => {
+  const {data, headers} = await httpClient.get('/export', {
+    responseType: 'text',
     timeout: FILE_TRANSFER_TIMEOUT_MS,
   });
+  const contentType = headers['content-type'];
+  // A captive portal answers 200 with HTML.
+  if (!contentType?.startsWith('application/json')) {
+    throw new ApiError({
+      code: 'network_error',
+      message: `GET /export returned Content-Type ${contentType}`,
+    });
+  }
   return data;
 };
 

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
-import {fetchExportDocument} from '../../services/exportService';
+import {fetchExportText} from '../../services/exportService';
 import {showToast} from '../../services/toastService';
 import {
   buildExportDocument,
@@ -24,22 +24,24 @@ const useJsonExport = () => {
   const showErrorToast = useErrorToast();
   const [isExporting, setIsExporting] = useState(false);
 
-  const shareExport = exportDocument =>
+  const shareExport = content =>
     shareFile({
       fileName: createFileName(),
       mimeType: EXPORT_MIME_TYPE,
-      content: JSON.stringify(exportDocument),
+      content,
     });
 
   const exportFromCache = async () => {
     const {records} = store.getState();
-    await shareExport(buildExportDocument(records, OFFLINE_EXPORT_NOTE));
+    await shareExport(
+      JSON.stringify(buildExportDocument(records, OFFLINE_EXPORT_NOTE)),
+    );
     showToast({message: t('settings.exportedOffline')});
   };
 
   const exportFromServer = async () => {
     try {
-      await shareExport(await fetchExportDocument());
+      await shareExport(await fetchExportText());
     } catch (error) {
       if (!error.isConnectionFailure) {
         throw error;

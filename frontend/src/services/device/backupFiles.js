@@ -1,4 +1,5 @@
 import RNFS from 'react-native-fs';
+import {readTextFile} from './fileContent';
 import {writeTemporaryFile} from './temporaryFiles';
 
 // Not the caches directory, which the system may purge: a backup can be the last copy.
@@ -17,7 +18,7 @@ const backupFiles = {
   },
   list: async () =>
     (await RNFS.exists(BACKUP_DIRECTORY)) ? RNFS.readdir(BACKUP_DIRECTORY) : [],
-  read: name => RNFS.readFile(getBackupPath(name), 'utf8'),
+  read: name => readTextFile(getBackupPath(name)),
   remove: name => RNFS.unlink(getBackupPath(name)),
 };
 

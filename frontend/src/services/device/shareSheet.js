@@ -1,6 +1,7 @@
 import {Platform, Share} from 'react-native';
 import RNShare from 'react-native-share';
-import {toFileUri, writeTemporaryFile} from './temporaryFiles';
+import {toFileUri} from './fileContent';
+import {writeTemporaryFile} from './temporaryFiles';
 
 export const shareFile = async ({fileName, mimeType, content}) => {
   const url = toFileUri(await writeTemporaryFile(fileName, content));

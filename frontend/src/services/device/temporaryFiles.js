@@ -1,6 +1,6 @@
-import {fromByteArray} from 'base64-js';
 import RNFS from 'react-native-fs';
 import createId from '../../utilities/createId';
+import {readTextFile, toFileUri, writeFile} from './fileContent';
 
 // On Android, react-native-share can only expose files in the caches directory.
 const TEMPORARY_DIRECTORY = `${RNFS.CachesDirectoryPath}/temporary`;
@@ -22,8 +22,6 @@ const sanitizeFileName = fileName => {
   return buildName();
 };
 
-export const toFileUri = path => `file://${encodeURI(path)}`;
-
 /** Returns a path for `fileName` in a new directory, so that equal names cannot collide. */
 export const createTemporaryPath = async fileName => {
   const directory = `${TEMPORARY_DIRECTORY}/${createId()}`;
@@ -38,15 +36,7 @@ export const createTemporaryPath = async fileName => {
  */
 export const writeTemporaryFile = async (fileName, content) => {
   const path = await createTemporaryPath(fileName);
-  if (typeof content === 'string') {
-    await RNFS.writeFile(path, content, 'utf8');
-  } else {
-    await RNFS.writeFile(
-      path,
-      fromByteArray(new Uint8Array(content)),
-      'base64',
-    );
-  }
+  await writeFile(path, content);
   return path;
 };
 
@@ -57,7 +47,7 @@ export const createDeviceFile = async ({path, name, mimeType}) => {
     name,
     size,
     formDataPart: {uri: toFileUri(path), name, type: mimeType},
-    readText: () => RNFS.readFile(path, 'utf8'),
+    readText: () => readTextFile(path),
   };
 };
 
