@@ -2,6 +2,7 @@ from typing import Any
 from uuid import UUID
 
 from django.conf import settings
+from django.db import connection
 from django.db.models import Q, QuerySet
 from rest_framework import status
 
@@ -103,10 +104,24 @@ class SyncPage:
         self._remaining_text_bytes -= text_bytes
 
 
+def read_epoch() -> int:
+    """Return a number that changes with each restore of the database.
+
+    pg_restore recreates the tables, which gives them new OIDs. A restore of the data
+    directory keeps the OIDs, so the operator increments SYNC_EPOCH after it.
+    """
+    with connection.cursor() as database_cursor:
+        database_cursor.execute("SELECT %s::regclass::oid", [Profile._meta.db_table])
+        table_oid: int = database_cursor.fetchone()[0]
+    return int(settings.SYNC_EPOCH) + table_oid
+
+
 @read_snapshot()
-def read_sync_page(profile: Profile, cursor: SyncCursor) -> SyncPage:
+def read_sync_page(profile: Profile, cursor_text: str | None) -> SyncPage:
+    epoch = read_epoch()
+    cursor = SyncCursor.decode(cursor_text) if cursor_text else SyncCursor(epoch)
     page = SyncPage(reload_profile(profile), cursor)
-    if cursor.epoch != settings.SYNC_EPOCH or cursor.target_revision > page.profile.revision:
+    if cursor.epoch != epoch or cursor.target_revision > page.profile.revision:
         raise CursorExpiredError("cursor predates a database restore. Sync without a cursor.")
     if page.has_next_page:
         page.add_changes()

@@ -1,4 +1,3 @@
-from django.conf import settings
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -7,7 +6,6 @@ from rest_framework.views import APIView
 from apps.common.serializers import validate_data
 from apps.profiles.authentication import get_profile
 from apps.profiles.serializers import ProfileSerializer
-from apps.sync.cursors import SyncCursor
 from apps.sync.serializers import SyncPageSerializer, SyncQuerySerializer
 from apps.sync.services import read_sync_page
 
@@ -17,8 +15,7 @@ class SyncView(APIView):
     def get(self, request: Request) -> Response:
         """Return one page of changes. A cursor from before a database restore gives 410."""
         cursor_text = validate_data(SyncQuerySerializer, request.query_params).get("cursor")
-        cursor = SyncCursor.decode(cursor_text) if cursor_text else SyncCursor(settings.SYNC_EPOCH)
-        page = read_sync_page(get_profile(request), cursor)
+        page = read_sync_page(get_profile(request), cursor_text)
         return Response(
             {
                 "cursor": page.cursor.encode(),

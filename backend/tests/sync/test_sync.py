@@ -133,6 +133,14 @@ def test_cursor_of_an_earlier_epoch_returns_410(api_client, synced_device, setti
     assert read_error(api_client.get("/sync", synced_device.query)) == (410, "cursor_expired")
 
 
+def test_cursor_from_before_the_tables_were_recreated_returns_410(api_client, synced_device):
+    with connection.cursor() as cursor:
+        cursor.execute("ALTER TABLE profiles_profile RENAME TO dumped_profiles")
+        cursor.execute("CREATE TABLE profiles_profile AS TABLE dumped_profiles")
+
+    assert read_error(api_client.get("/sync", synced_device.query)) == (410, "cursor_expired")
+
+
 @pytest.mark.parametrize("cursor", ["abc", "1.2.3", "1.0.0.0.0.not-a-uuid", "\0"])
 def test_malformed_cursor_returns_400(api_client, cursor):
     assert list_invalid_fields(api_client.get("/sync", {"cursor": cursor})) == ["cursor"]
