@@ -4,12 +4,13 @@ import re
 import unicodedata
 from collections.abc import Iterable
 
-import charset_normalizer
+import chardet
 
 from apps.imports.errors import UnreadableFileError
+from apps.imports.limits import MAX_UPLOAD_BYTES
 
-# Without this list, a short Windows-1252 file is read as Windows-1250, which garbles "ñ".
-SUPPORTED_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+# A short file has too little text to tell similar code pages apart, so there is only one.
+SUPPORTED_ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "cp1252"]
 
 LINE_BREAK = re.compile(r"\r\n?|[\v\f]")
 CONTROL_CHARACTER = re.compile(r"[\x00-\x08\x0e-\x1f\x7f\ud800-\udfff\ufeff\ufffe\uffff]")
@@ -19,10 +20,18 @@ WORD = re.compile(r"[^\W_]+")
 
 
 def decode_text(content: bytes, encodings: list[str] = SUPPORTED_ENCODINGS) -> str:
-    match = charset_normalizer.from_bytes(content, cp_isolation=encodings).best()
-    if match is None:
+    detection = chardet.detect(
+        content,
+        include_encodings=encodings,
+        no_match_encoding=encodings[-1],
+        max_bytes=MAX_UPLOAD_BYTES,
+    )
+    if detection["encoding"] is None:
         raise UnreadableFileError(f"content is not text in one of {encodings}")
-    return normalize_text(str(match))
+    try:
+        return normalize_text(content.decode(detection["encoding"]))
+    except UnicodeDecodeError as error:
+        raise UnreadableFileError(str(error)) from error
 
 
 def normalize_text(text: str) -> str:

@@ -48,6 +48,13 @@ def test_saved_form_reads_like_the_clean_file(content):
     assert read_cells(content) == [["Name", "Goals"], ["Begoña Weiß", "Pay 40 €"], ["Oren", "Win"]]
 
 
+@pytest.mark.parametrize(
+    ("cell", "encoding"), [("✓ ✓ ✗", "utf-8"), ("✓ ✓ ✗", "utf-8-sig"), ("„ß“ – …", "cp1252")]
+)
+def test_symbols_do_not_change_the_detected_encoding(cell, encoding):
+    assert read_cells(f"Name,Goals\nZoë,{cell}".encode(encoding))[1] == ["Zoë", cell]
+
+
 @pytest.mark.parametrize("cell", ['"Win\r\nFlee"', "Win<br>Flee", "Win<BR />Flee"])
 def test_cell_keeps_its_line_break(cell):
     assert read_cells(f"Name,Goals\nOren,{cell}")[1] == ["Oren", "Win\nFlee"]

@@ -13,7 +13,7 @@ from apps.imports.text import decode_text, normalize_text
 NOTE_SUFFIXES = {".md", ".markdown", ".txt"}
 ZIP_UTF8_NAME_FLAG = 0x800
 # Without that flag, macOS stores entry names as UTF-8 and Windows in its OEM code page.
-ZIP_NAME_ENCODINGS = ["utf_8", "cp850"]
+ZIP_NAME_ENCODINGS = ["utf-8", "cp850"]
 
 
 @dataclass(frozen=True)
