@@ -3105,6 +3105,10 @@ components:
           type: string
           description: A JSON object from directory path to record type. Null leaves
             a directory out.
+        replaceEdits:
+          type: boolean
+          default: false
+          description: Overwrite text that was edited in the app instead of skipping.
         dryRun:
           type: boolean
           default: false
@@ -3990,6 +3994,7 @@ components:
       - ambiguous_name
       - attachment
       - duplicate_name
+      - edited_in_app
       - empty_note
       - extra_cells
       - invalid_front_matter
@@ -3997,6 +4002,7 @@ components:
       - npc_pair
       - self_relationship
       - too_long
+      - total_row
       - unreadable_note
       - unresolved_name
       type: string

@@ -31,6 +31,7 @@ class SkipCode(StrEnum):
     AMBIGUOUS_NAME = auto()
     ATTACHMENT = auto()
     DUPLICATE_NAME = auto()
+    EDITED_IN_APP = auto()
     EMPTY_NOTE = auto()
     EXTRA_CELLS = auto()
     INVALID_FRONT_MATTER = auto()
@@ -38,6 +39,7 @@ class SkipCode(StrEnum):
     NPC_PAIR = auto()
     SELF_RELATIONSHIP = auto()
     TOO_LONG = auto()
+    TOTAL_ROW = auto()
     UNREADABLE_NOTE = auto()
     UNRESOLVED_NAME = auto()
 

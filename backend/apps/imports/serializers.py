@@ -61,6 +61,9 @@ class MarkdownImportSerializer(CamelCaseSerializer):
         default=dict,
         help_text="A JSON object from directory path to record type. Null leaves a directory out.",
     )
+    replace_edits = serializers.BooleanField(
+        default=False, help_text="Overwrite text that was edited in the app instead of skipping."
+    )
     dry_run = serializers.BooleanField(default=False)
 
 

@@ -53,6 +53,9 @@ def test_new_factions_get_different_colours(import_table, list_values):
         (",Abbey,Win", "missing_name"),
         ("EDDA,Abbey,Win", "duplicate_name"),
         ("Oren,Abbey,Win,Flee", "extra_cells"),
+        ("Total,,42", "total_row"),
+        ("Summe: 42 Rollen,,", "total_row"),
+        ("TOTAL personajes:,42,€120", "total_row"),
         pytest.param(f"{'O' * 81},Abbey,Win", "too_long", id="long name"),
         pytest.param(f"Oren,{'A' * 81},Win", "too_long", id="long faction"),
         pytest.param(f"Oren,Abbey,{'Win ' * 50_000}", "too_long", id="long text"),
@@ -146,3 +149,8 @@ def test_roles_without_a_scenario_are_refused(api_client):
 
 def test_upload_past_20_megabytes_is_refused(import_table):
     assert import_table(bytes(21 * 1024 * 1024))["code"] == "payload_too_large"
+
+
+@pytest.mark.parametrize("row", ["Total Eclipse,42", "Total,Count the votes"])
+def test_row_that_only_resembles_a_total_is_imported(import_table, row):
+    assert import_table(f"Name,Goals\n{row}")["createdCount"] == 1

@@ -1,6 +1,7 @@
 from django.apps import apps
 
 from tests.client import read_error
+from tests.imports.uploads import post_notes
 from tests.sample_records import create_sample_records
 
 
@@ -16,6 +17,7 @@ def test_delete_me_leaves_no_row_in_any_table(api_client, records):
     api_client.delete_record("scenarios", api_client.create_record("scenarios", title="Purged"))
     api_client.delete("/trash")
     api_client.delete_record("factions", records["factions"])
+    post_notes(api_client, {"Mara.md": "Text"})
     api_client.post("/feedback", {"text": "Hello", "appVersion": "1.0"})
     api_client.post(
         "/ai/draft", {"kind": "npc", "prompt": "A ferry keeper", "tone": "dark", "language": "en"}

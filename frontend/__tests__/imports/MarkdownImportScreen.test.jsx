@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildDeviceFile} from '../support/fakeDeviceServices';
 import renderApp from '../support/renderApp';
 import {buildMarkdownReport} from './importReports';
@@ -55,4 +55,14 @@ it('gives the name and the reason of a skipped file', async () => {
   });
   expect(screen.getByText('Blank.md')).toBeVisible();
   expect(screen.getByText('The note has no text.')).toBeVisible();
+});
+
+it('offers to replace text that was edited in the app', async () => {
+  const {getSentForm} = await openPreview({
+    skippedFiles: [
+      {path: 'Mara.md', code: 'edited_in_app', name: '', fieldName: ''},
+    ],
+  });
+  fireEvent(screen.getByLabelText('Replace my edits'), 'valueChange', true);
+  await waitFor(() => expect(getSentForm().get('replaceEdits')).toBe('true'));
 });

@@ -38,7 +38,7 @@ export const postSpreadsheetImport = (request, signal) =>
   postFiles('/imports/spreadsheet', request, signal);
 
 /**
- * @param request `{files, typeMapping?, dryRun?}`
+ * @param request `{files, typeMapping?, replaceEdits?, dryRun?}`
  * @returns {Promise<import('./apiSchema').MarkdownReport>}
  */
 export const postMarkdownImport = (request, signal) =>

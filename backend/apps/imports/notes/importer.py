@@ -7,6 +7,7 @@ from apps.campaigns.models import Adventure
 from apps.campaigns.serializers import AdventureSerializer
 from apps.imports.errors import SkipCode, SkippedEntryError
 from apps.imports.name_index import NameIndex
+from apps.imports.notes.edit_tracker import EditTracker
 from apps.imports.notes.note import ALIAS_KEYS, TAG_KEYS, Note
 from apps.imports.notes.record_types import ADVENTURE_TYPE
 from apps.imports.notes.scenes import split_scenes
@@ -21,7 +22,7 @@ from apps.profiles.models import Profile
 class NoteImporter:
     """Import the library items first, so that the adventures can link to them."""
 
-    def __init__(self, profile: Profile) -> None:
+    def __init__(self, profile: Profile, *, replace_edits: bool) -> None:
         self.plan = ImportPlan()
         self.item_serializer = LibraryItemSerializer(partial=True)
         self.adventure_serializer = AdventureSerializer(partial=True)
@@ -34,7 +35,9 @@ class NoteImporter:
             **{get_name_key(alias): item.id for item in items for alias in item.aliases},
             **{get_name_key(item.title): item.id for item in items},
         }
-        self.adventures = NameIndex(Adventure.objects.filter_live(profile))
+        adventures = list(Adventure.objects.filter_live(profile))
+        self.adventures = NameIndex(adventures)
+        self.edit_tracker = EditTracker(profile, [*items, *adventures], replace_edits=replace_edits)
         links = Link.objects.filter_live(profile)
         self.linked_pairs = set(links.values_list("adventure_id", "item_id"))
         self.reserved_titles: set[tuple[str, str]] = set()
@@ -58,6 +61,9 @@ class NoteImporter:
 
     def import_item(self, note: Note, title: str, item_type: str) -> None:
         stored_item = self.items_by_type[item_type].find_record(title)
+        if stored_item:
+            # Adventures link to it even if its note is skipped.
+            self.register_link_keys(note, stored_item)
         item = stored_item or LibraryItem(type=item_type, title=title)
         values: dict[str, str | list[str]] = {"title": item.title}
         # Tags or aliases that exceed their limits stay in the text, like any other property.
@@ -69,8 +75,11 @@ class NoteImporter:
             if not find_invalid_field(self.item_serializer, {field_name: names}):
                 values[field_name] = names
                 excluded_keys |= property_keys
-        values["body"] = append_properties(note.markdown, note.format_properties(excluded_keys))
-        validate_lengths(self.item_serializer, values)
+        text_values = {
+            "body": append_properties(note.markdown, note.format_properties(excluded_keys))
+        }
+        validate_lengths(self.item_serializer, values | text_values)
+        values |= self.edit_tracker.resolve_text(item, text_values)
         self.plan.add_change(Change(item, title, values))
         self.register_link_keys(note, item)
 
@@ -78,8 +87,9 @@ class NoteImporter:
         adventure = self.adventures.find_record(title) or Adventure(title=title)
         introduction, scenes = split_scenes(title, note.markdown)
         summary = append_properties(introduction, note.format_properties(excluded_keys=set()))
-        values = {"title": adventure.title, "summary": summary, "scenes": scenes}
-        validate_lengths(self.adventure_serializer, values)
+        text_values = {"summary": summary, "scenes": scenes}
+        validate_lengths(self.adventure_serializer, {"title": adventure.title, **text_values})
+        values = self.edit_tracker.resolve_text(adventure, text_values)
         item_ids = dict.fromkeys(map(self.resolve_link, note.log.link_targets))
         new_links = [
             Link(adventure_id=adventure.id, item_id=item_id)

@@ -28,7 +28,12 @@ class Directory:
 
 
 def import_markdown(
-    profile: Profile, uploads: list[SourceFile], *, type_mapping: TypeMapping, dry_run: bool
+    profile: Profile,
+    uploads: list[SourceFile],
+    *,
+    type_mapping: TypeMapping,
+    replace_edits: bool,
+    dry_run: bool,
 ) -> dict[str, Any]:
     """Import `uploads`, and return the values of `MarkdownReportSerializer`."""
     notes_by_directory, skipped_files = parse_notes(list_source_files(uploads))
@@ -38,9 +43,10 @@ def import_markdown(
     ]
     typed_notes = [typed_note for directory in directories for typed_note in directory.typed_notes]
     with begin_import(profile, dry_run=dry_run) as revision:
-        importer = NoteImporter(profile)
+        importer = NoteImporter(profile, replace_edits=replace_edits)
         skipped_files += import_notes(importer, typed_notes)
         summary = importer.plan.apply_changes(revision)
+        importer.edit_tracker.save_history()
     return summary | {
         "directories": directories,
         "omitted_embed_count": sum(note.log.embed_count for note, _ in typed_notes),

@@ -22,6 +22,7 @@ from apps.imports.spreadsheets.readers import Sheet, list_sheets
 from apps.imports.spreadsheets.row_filter import RowFilter, filter_rows, list_filter_options
 from apps.imports.spreadsheets.schemas import SCHEMAS
 from apps.imports.spreadsheets.table import Row, Table, detect_sheet_index, read_table
+from apps.imports.spreadsheets.total_rows import is_total_row
 from apps.profiles.models import Profile
 from apps.scenarios.models import Scenario
 from apps.scenarios.services import check_role_limit
@@ -95,6 +96,8 @@ def import_rows(
     skipped_rows = []
     for row in rows:
         try:
+            if is_total_row(row.cells):
+                raise SkippedEntryError(SkipCode.TOTAL_ROW)
             if len(row.cells) > len(columns):
                 raise SkippedEntryError(SkipCode.EXTRA_CELLS)
             importer.import_row(MappedRow(columns, row.cells, notes_field))

@@ -1,8 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import Notice from '../common/Notice';
+import RowGroup from '../common/RowGroup';
+import SwitchRow from '../common/SwitchRow';
 import DirectorySection from './DirectorySection';
 
-/** The directory types of previewed notes, and what the conversion leaves out. */
+/** The options for previewed notes, and what the conversion leaves out. */
 const MarkdownOptions = ({importFlow}) => {
   const {t} = useTranslation();
   const {request, report, updateRequest} = importFlow;
@@ -13,6 +15,10 @@ const MarkdownOptions = ({importFlow}) => {
   })
     .filter(([, count]) => count > 0)
     .map(([kind, count]) => t(`imports.counts.${kind}`, {count}));
+  const replaceEdits = Boolean(request.replaceEdits);
+  const hasSkippedEdits = report.skippedFiles.some(
+    ({code}) => code === 'edited_in_app',
+  );
 
   return (
     <>
@@ -31,6 +37,16 @@ const MarkdownOptions = ({importFlow}) => {
           typeMapping={request.typeMapping}
           onChange={typeMapping => updateRequest({typeMapping})}
         />
+      )}
+      {(hasSkippedEdits || replaceEdits) && (
+        <RowGroup>
+          <SwitchRow
+            title={t('imports.markdown.replaceEdits')}
+            subtitle={t('imports.markdown.replaceEditsHint')}
+            value={replaceEdits}
+            onChange={value => updateRequest({replaceEdits: value})}
+          />
+        </RowGroup>
       )}
     </>
   );

@@ -37,6 +37,7 @@ const useImportFlow = ({postImport, pickerOptions, initialRequest = {}}) => {
       columnMapping: null,
       rowFilter: null,
       typeMapping: null,
+      replaceEdits: null,
     });
 
   const chooseFiles = async () => {
