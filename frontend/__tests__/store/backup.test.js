@@ -1,3 +1,4 @@
+import {restoreBackupFile} from '../../src/store/importThunks';
 import {startSession} from '../../src/store/sessionThunks';
 import {syncRecords} from '../../src/store/syncThunks';
 import {buildScenario} from '../support/recordBuilders';
@@ -90,6 +91,25 @@ describe('the database restored from an older backup', () => {
     await store.dispatch(syncRecords());
 
     expect(getScenarioTitles(store)).toEqual(['Border Feud']);
+  });
+
+  it.each([
+    ['removes the file once the server has every record', [masque], 0],
+    ['keeps the file while the server lacks a record', [], 1],
+  ])('%s', async (description, importedScenarios, expectedFileCount) => {
+    const {deviceServices, server, store} = await setUpRestoredServer();
+    await store.dispatch(syncRecords());
+    const [fileName] = await deviceServices.backupFiles.list();
+    server.stubRoute('POST /import', () => {
+      server.addRecords({scenarios: importedScenarios});
+      return {body: {skippedCount: 1}};
+    });
+
+    await store.dispatch(restoreBackupFile(fileName));
+
+    expect(await deviceServices.backupFiles.list()).toHaveLength(
+      expectedFileCount,
+    );
   });
 
   it('keeps the cache when the backup file cannot be written', async () => {

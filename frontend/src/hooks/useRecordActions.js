@@ -2,10 +2,10 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {showToast} from '../services/toastService';
+import {importDocument} from '../store/importThunks';
 import {
   createRecord,
   deleteRecord,
-  importDocument,
   restoreRecords,
   runWrite,
   updateRecord,
@@ -13,7 +13,7 @@ import {
 import useErrorToast from './useErrorToast';
 
 /**
- * The writes of store/recordThunks for use outside an editor. Each shows a
+ * The store's writes, for use outside an editor. Each shows a
  * toast on failure and resolves to `{isSuccess, result}`; none rejects.
  */
 const useRecordActions = () => {
@@ -59,7 +59,6 @@ const useRecordActions = () => {
       deleteRecord: (entityType, id, params) =>
         runDeletion(entityType, [id], params),
       deleteRecords: runDeletion,
-      restoreRecord: id => runRestore([id]),
       restoreRecords: runRestore,
       runWrite: sendRequest => runThunk(runWrite(sendRequest)),
       importDocument: exportDocument =>

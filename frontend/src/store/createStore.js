@@ -8,7 +8,7 @@ import syncReducer from './syncSlice';
 import {syncRecords} from './syncThunks';
 
 const createStore = ({deviceServices, apiBaseUrl}) => {
-  // Writes and syncs take turns, so a slow response cannot replace a newer one.
+  // Writes and syncs run serially, so a slow response cannot replace a newer one.
   const requestQueue = new Mutex();
 
   const store = configureStore({

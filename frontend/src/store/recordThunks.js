@@ -1,6 +1,5 @@
 import ApiError from '../services/ApiError';
 import {writeChanges} from '../services/cache/localCache';
-import {postImport} from '../services/exportService';
 import * as recordService from '../services/recordService';
 import retryRequest from '../services/retryRequest';
 import {restoreRecord} from '../services/trashService';
@@ -141,7 +140,3 @@ export const restoreRecords = ids =>
       await restoreRecord(id);
     }
   });
-
-/** Resolves to `{createdCount, updatedCount, skippedCount}`. */
-export const importDocument = (exportDocument, onProgress) =>
-  runWrite(() => postImport(exportDocument, onProgress));

@@ -25,3 +25,7 @@ export const mapEntityTypes = getValue =>
 /** Counts the records in `{[entityType]: list or map}`. */
 export const countRecords = collections =>
   sumBy(ENTITY_TYPES, entityType => size(collections[entityType]));
+
+/** Finds a record of any type in `{[entityType]: {[id]: record}}`. */
+export const findRecordById = (recordMaps, id) =>
+  Object.values(recordMaps).find(recordMap => id in recordMap)?.[id];

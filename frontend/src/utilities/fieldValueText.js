@@ -1,14 +1,15 @@
 import isPlainObject from 'lodash/isPlainObject';
 import truncate from 'lodash/truncate';
 import {validate as isUuid} from 'uuid';
+import {findRecordById} from './entityTypes';
 import getRecordTitle from './getRecordTitle';
 
 const EXCERPT_LENGTH = 240;
 const EXCERPT_CONTEXT_LENGTH = 60;
 
 const findRecordTitle = (recordMaps, id) => {
-  const recordMap = Object.values(recordMaps).find(map => id in map);
-  return recordMap ? (getRecordTitle(recordMap[id]) ?? '') : '';
+  const record = findRecordById(recordMaps, id);
+  return record ? (getRecordTitle(record) ?? '') : '';
 };
 
 /** Renders any field value as text. An id becomes the title of its record. */

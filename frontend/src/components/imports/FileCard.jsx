@@ -4,16 +4,17 @@ import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
 
-const FileCard = ({icon, files, subtitle, onReplace}) => {
+/** The chosen files. Without `onReplace`, they cannot be changed. */
+const FileCard = ({icon, fileNames, subtitle, onReplace}) => {
   const {t} = useTranslation();
   return (
     <RowGroup>
       <ListRow
         leading={<IconTile icon={icon} />}
         title={
-          files.length === 1
-            ? files[0].name
-            : t('imports.counts.file', {count: files.length})
+          fileNames.length === 1
+            ? fileNames[0]
+            : t('imports.counts.file', {count: fileNames.length})
         }
         subtitle={subtitle}
         subtitleLineCount={2}
@@ -22,6 +23,7 @@ const FileCard = ({icon, files, subtitle, onReplace}) => {
             icon="arrow-right-arrow-left"
             variant="plain"
             label={t('imports.replaceFile')}
+            isDisabled={!onReplace}
             onPress={onReplace}
           />
         }

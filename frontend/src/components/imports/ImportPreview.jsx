@@ -33,7 +33,7 @@ const ImportPreview = ({importFlow, icon, recordKind, children}) => {
         <View style={[layout.stack, isImporting && styles.lockedContent]}>
           <FileCard
             icon={icon}
-            files={request.files}
+            fileNames={request.files.map(file => file.name)}
             subtitle={report && describeFileContent(t, report, recordKind)}
             onReplace={clearFiles}
           />

@@ -1,27 +1,29 @@
 import {useTranslation} from 'react-i18next';
 import {MAX_UPLOAD_MEGABYTES} from '../../services/importService';
-import getErrorMessage from '../../utilities/getErrorMessage';
-import Notice from '../common/Notice';
+import ErrorNotice from '../settings/ErrorNotice';
 
-/** A problem in the file calls for another file; any other failure for a retry. */
+/** Offers another file after an error in the file, and a retry after any other. */
 const PreviewError = ({error, onRetry, onReplace}) => {
   const {t, i18n} = useTranslation();
   const fileErrorKey = `imports.fileErrors.${error.code}`;
-  const {limit = MAX_UPLOAD_MEGABYTES, rowNumber} = error.body;
 
-  const noticeProps = i18n.exists(fileErrorKey)
-    ? {
-        message: t(fileErrorKey, {limit, rowNumber}),
-        actionLabel: t('imports.chooseAnotherFile'),
-        onAction: onReplace,
-      }
-    : {
-        message: getErrorMessage(t, error),
-        actionLabel: t('common.retry'),
-        onAction: onRetry,
-      };
-
-  return <Notice tone="error" icon="circle-exclamation" {...noticeProps} />;
+  return i18n.exists(fileErrorKey) ? (
+    <ErrorNotice
+      error={error}
+      message={t(fileErrorKey, {
+        limit: error.body.limit ?? MAX_UPLOAD_MEGABYTES,
+        rowNumber: error.body.rowNumber,
+      })}
+      actionLabel={t('imports.chooseAnotherFile')}
+      onAction={onReplace}
+    />
+  ) : (
+    <ErrorNotice
+      error={error}
+      actionLabel={t('common.retry')}
+      onAction={onRetry}
+    />
+  );
 };
 
 export default PreviewError;

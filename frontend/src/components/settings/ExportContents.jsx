@@ -8,25 +8,25 @@ import ListRow from '../common/ListRow';
 import Notice from '../common/Notice';
 import RowGroup from '../common/RowGroup';
 import SectionHeader from '../common/SectionHeader';
+import FileCard from '../imports/FileCard';
 
 /** What an export file holds, by record type. */
-const ExportContents = ({fileName, exportDocument}) => {
-  const {t} = useTranslation();
+const ExportContents = ({fileName, exportDocument, onReplace}) => {
+  const {t, i18n} = useTranslation();
   const entityTypes = ENTITY_TYPES.filter(
     entityType => exportDocument[entityType]?.length > 0,
   );
 
   return (
     <>
-      <RowGroup>
-        <ListRow
-          leading={<IconTile icon="file-code" />}
-          title={fileName}
-          subtitle={t('settings.import.recordCount', {
-            count: countRecords(exportDocument),
-          })}
-        />
-      </RowGroup>
+      <FileCard
+        icon="file-code"
+        fileNames={[fileName]}
+        subtitle={t('settings.import.recordCount', {
+          count: countRecords(exportDocument),
+        })}
+        onReplace={onReplace}
+      />
       {exportDocument.note === OFFLINE_EXPORT_NOTE && (
         <Notice icon="plane" message={t('settings.import.partial')} />
       )}
@@ -42,9 +42,9 @@ const ExportContents = ({fileName, exportDocument}) => {
             })}
             trailing={
               <AppText color="textSubtle">
-                {t('settings.number', {
-                  value: exportDocument[entityType].length,
-                })}
+                {exportDocument[entityType].length.toLocaleString(
+                  i18n.language,
+                )}
               </AppText>
             }
           />

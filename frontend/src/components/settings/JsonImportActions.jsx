@@ -14,8 +14,7 @@ const JsonImportActions = ({jsonImport}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const {result, selection, uploadFraction, chooseFile, importFile} =
-    jsonImport;
+  const {result, selection, uploadFraction, importFile} = jsonImport;
 
   if (result) {
     return (
@@ -44,20 +43,14 @@ const JsonImportActions = ({jsonImport}) => {
     );
   }
   return (
-    <View style={[layout.fill, layout.tightStack]}>
-      <Button
-        label={t('settings.import.start', {
-          count: countRecords(selection.exportDocument),
-        })}
-        isDisabled={isOffline}
-        onPress={importFile}
-      />
-      <Button
-        variant="text"
-        label={t('settings.import.chooseAnother')}
-        onPress={chooseFile}
-      />
-    </View>
+    <Button
+      label={t('settings.import.start', {
+        count: countRecords(selection.exportDocument),
+      })}
+      isDisabled={isOffline}
+      style={layout.grow}
+      onPress={importFile}
+    />
   );
 };
 

@@ -3,7 +3,7 @@ import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {showToast} from '../../services/toastService';
-import {restoreBackupFile} from '../../store/restoreThunks';
+import {restoreBackupFile} from '../../store/importThunks';
 import {EXPORT_MIME_TYPE} from '../../utilities/exportDocument';
 import useDeviceServices from '../useDeviceServices';
 import useDialogs from '../useDialogs';

@@ -15,7 +15,7 @@ const useImportMenu = () => {
       title: t('settings.import.spreadsheetQuestion'),
       message: t('settings.import.scenarioHint'),
       actions: ITEM_TYPES.map(importType => ({
-        label: t(`settings.import.types.${importType}`),
+        label: t(`imports.types.${importType}`),
         icon: recordIcons[importType],
         onPress: () => navigation.navigate('SpreadsheetImport', {importType}),
       })),

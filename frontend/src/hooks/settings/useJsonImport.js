@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useDispatch} from 'react-redux';
-import {importDocument} from '../../store/recordThunks';
+import {importDocument} from '../../store/importThunks';
 import {readExportFile} from '../../utilities/exportDocument';
 import useDeviceServices from '../useDeviceServices';
 

@@ -9,12 +9,12 @@ import useRecordActions from '../useRecordActions';
 const useTrashActions = onChanged => {
   const {t} = useTranslation();
   const {requestConfirmation} = useDialogs();
-  const {restoreRecord, runWrite} = useRecordActions();
+  const {restoreRecords, runWrite} = useRecordActions();
   const [restoringId, setRestoringId] = useState(null);
 
   const restoreEntry = async id => {
     setRestoringId(id);
-    await restoreRecord(id);
+    await restoreRecords([id]);
     await onChanged();
     setRestoringId(null);
   };

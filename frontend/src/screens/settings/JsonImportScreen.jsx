@@ -14,7 +14,7 @@ import useJsonImport from '../../hooks/settings/useJsonImport';
 const JsonImportScreen = () => {
   const {t} = useTranslation();
   const jsonImport = useJsonImport();
-  const {chooseFile, error, result, selection} = jsonImport;
+  const {chooseFile, error, result, selection, uploadFraction} = jsonImport;
 
   return (
     <Screen>
@@ -29,7 +29,12 @@ const JsonImportScreen = () => {
             <Button label={t('settings.import.choose')} onPress={chooseFile} />
           </EmptyState>
         )}
-        {selection && !result && <ExportContents {...selection} />}
+        {selection && !result && (
+          <ExportContents
+            {...selection}
+            onReplace={uploadFraction === null ? chooseFile : undefined}
+          />
+        )}
         {result && (
           <JsonImportResult fileName={selection.fileName} result={result} />
         )}
