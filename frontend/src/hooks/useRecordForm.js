@@ -3,30 +3,14 @@ import pick from 'lodash/pick';
 import {useEffect, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 import {showToast} from '../services/toastService';
+import getFormKey from '../utilities/getFormKey';
+import {hasDeletedParent} from '../utilities/recordReferences';
 import usePersistedFormValues from './editor/usePersistedFormValues';
 import useSaveRecord from './editor/useSaveRecord';
 import useErrorToast from './useErrorToast';
 import useRecord from './useRecord';
-
-// Unsaved values of a new record return only in a form with the same context.
-const CONTEXT_FIELDS = [
-  'type',
-  'scenarioId',
-  'plotId',
-  'roleId',
-  'sourceRoleId',
-  'targetRoleId',
-  'targetNpcId',
-  'linkTargetId',
-];
-
-const getFormKey = (entityType, recordId, defaultValues) => {
-  const context = CONTEXT_FIELDS.map(name => defaultValues[name]).filter(
-    Boolean,
-  );
-  return `${entityType}:${recordId ?? ['new', ...context].join(':')}`;
-};
 
 /**
  * The form of every editor: react-hook-form's API plus saving, conflict
@@ -53,6 +37,13 @@ const useRecordForm = ({
   const showErrorToast = useErrorToast();
   const storedRecord = useRecord(entityType, recordId);
   const [loadedRecord, setLoadedRecord] = useState(storedRecord);
+  const isParentDeleted = useSelector(state =>
+    hasDeletedParent(
+      state.records,
+      entityType,
+      storedRecord ?? loadedRecord ?? defaultValues,
+    ),
+  );
   const [formKey] = useState(() =>
     getFormKey(entityType, recordId, defaultValues),
   );
@@ -71,18 +62,21 @@ const useRecordForm = ({
   const loadRecord = (record, values = getFormValues(record)) => {
     setLoadedRecord(record);
     form.reset(values);
-    clearRestoredFlag();
   };
-  const {isRestored, clearRestoredFlag} = usePersistedFormValues({
+  const {isRestored, clearPersistedValues} = usePersistedFormValues({
     form,
     formKey,
     loadedRecord,
     onRestoreRecord: loadRecord,
   });
+  const resetEditor = (record, values) => {
+    loadRecord(record, values);
+    clearPersistedValues();
+  };
   const {prompt, saveRecord} = useSaveRecord({
     entityType,
     loadedRecord,
-    onReload: loadRecord,
+    onReload: resetEditor,
   });
 
   // An effect, so that RecordEditor has stopped blocking navigation by then.
@@ -101,8 +95,10 @@ const useRecordForm = ({
     showErrorToast(error);
   };
 
-  const submitForm = onSuccess =>
-    form.handleSubmit(
+  const submitForm = onSuccess => {
+    // A server error on a field without an input would block every later save.
+    form.clearErrors();
+    return form.handleSubmit(
       async values => {
         setIsSubmitting(true);
         try {
@@ -120,11 +116,12 @@ const useRecordForm = ({
       },
       () => showToast({message: t('editor.invalidForm'), tone: 'error'}),
     )();
+  };
 
   /** `options.onSaved` replaces `onSaved` for this one save. */
   const save = options =>
     submitForm((record, values) => {
-      loadRecord(record, {...values, ...pick(record, Object.keys(values))});
+      resetEditor(record, {...values, ...pick(record, Object.keys(values))});
       setCompletedSave({
         record,
         onSaved: options?.onSaved ?? onSaved ?? (() => navigation.goBack()),
@@ -133,17 +130,18 @@ const useRecordForm = ({
 
   const saveAndAddAnother = retainedValues =>
     submitForm(() =>
-      loadRecord(undefined, {...defaultValues, ...retainedValues}),
+      resetEditor(undefined, {...defaultValues, ...retainedValues}),
     );
 
   return {
     ...form,
     isDeletedElsewhere: Boolean(recordId) && !storedRecord,
     isNew: !loadedRecord,
+    isParentDeleted,
     isRestored,
     isSaving: isSubmitting && !prompt?.isOpen,
     prompt,
-    discardChanges: () => loadRecord(storedRecord),
+    discardChanges: () => resetEditor(storedRecord),
     save,
     saveAndAddAnother,
   };

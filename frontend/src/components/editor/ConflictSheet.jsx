@@ -5,11 +5,12 @@ import Button from '../common/Button';
 import Sheet from '../common/sheets/Sheet';
 import ConflictField from './ConflictField';
 
-/** Asks the 'conflict' question of useSaveRecord. `values` are the form's. */
-const ConflictSheet = ({prompt, values, fieldLabels}) => {
+/** Asks the 'conflict' question of useSaveRecord. */
+const ConflictSheet = ({recordForm, fieldLabels}) => {
   const {t} = useTranslation();
   const {formatDateTime} = useDateFormat();
-  const {answer, changes, currentRecord, fieldNames, isOpen} = prompt;
+  const {answer, changes, currentRecord, fieldNames, isOpen} =
+    recordForm.prompt;
   const hasOverlap = fieldNames.some(fieldName => fieldName in changes);
 
   return (
@@ -50,7 +51,7 @@ const ConflictSheet = ({prompt, values, fieldLabels}) => {
           key={fieldName}
           label={fieldLabels[fieldName] ?? t('editor.conflict.otherField')}
           remoteValue={currentRecord[fieldName]}
-          localValue={values[fieldName]}
+          localValue={recordForm.getValues(fieldName)}
           isEditedLocally={fieldName in changes}
         />
       ))}

@@ -1,12 +1,15 @@
 import {useTranslation} from 'react-i18next';
+import useCopyFormText from '../../hooks/editor/useCopyFormText';
 import useDialogs from '../../hooks/useDialogs';
 import useSyncStatus from '../../hooks/useSyncStatus';
 import Notice from '../common/Notice';
 
-const EditorNotices = ({recordForm}) => {
+const EditorNotices = ({recordForm, fieldLabels}) => {
   const {t} = useTranslation();
   const {isOffline, isStorageFull} = useSyncStatus();
   const {requestConfirmation} = useDialogs();
+  const copyFormText = useCopyFormText(recordForm, fieldLabels);
+  const {isDeletedElsewhere, isParentDeleted, isRestored} = recordForm;
 
   const confirmDiscard = async () => {
     const isConfirmed = await requestConfirmation({
@@ -35,10 +38,18 @@ const EditorNotices = ({recordForm}) => {
           message={t('editor.offline')}
         />
       )}
-      {recordForm.isDeletedElsewhere && (
+      {isParentDeleted && (
+        <Notice
+          icon="trash-can"
+          message={t('editor.deleted.parentNotice')}
+          actionLabel={t('editor.deleted.copyText')}
+          onAction={copyFormText}
+        />
+      )}
+      {isDeletedElsewhere && !isParentDeleted && (
         <Notice icon="trash-can" message={t('editor.deleted.notice')} />
       )}
-      {recordForm.isRestored && (
+      {isRestored && (
         <Notice
           icon="clock-rotate-left"
           message={t('editor.restored')}

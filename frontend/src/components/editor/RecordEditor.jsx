@@ -22,7 +22,7 @@ const RecordEditor = ({recordForm, title, fieldLabels, footer, children}) => {
   const {t} = useTranslation();
   const styles = useStyles(editorStyles);
   const isOffline = useIsOffline();
-  const {discardChanges, formState, getValues, isSaving, prompt, save} =
+  const {discardChanges, formState, isParentDeleted, isSaving, prompt, save} =
     recordForm;
   const PromptSheet = PROMPT_SHEETS[prompt?.type];
 
@@ -47,22 +47,18 @@ const RecordEditor = ({recordForm, title, fieldLabels, footer, children}) => {
             isCompact
             label={t('common.save')}
             isLoading={isSaving}
-            isDisabled={isOffline}
+            isDisabled={isOffline || isParentDeleted}
             onPress={() => save()}
           />
         }>
-        <EditorNotices recordForm={recordForm} />
+        <EditorNotices recordForm={recordForm} fieldLabels={fieldLabels} />
         <View style={[layout.looseStack, isSaving && styles.lockedFields]}>
           {children}
           {footer}
         </View>
       </FormScreen>
       {PromptSheet && (
-        <PromptSheet
-          prompt={prompt}
-          values={getValues()}
-          fieldLabels={fieldLabels}
-        />
+        <PromptSheet recordForm={recordForm} fieldLabels={fieldLabels} />
       )}
     </>
   );

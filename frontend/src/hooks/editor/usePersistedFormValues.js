@@ -21,7 +21,7 @@ const writeUnsavedForm = (formKey, unsavedForm) =>
 /**
  * Mirrors the values of `form` that differ from its default values to device
  * storage under `formKey`, and restores them on mount. `form.reset` therefore
- * also removes the stored entry.
+ * also removes the stored entry; `clearPersistedValues` does so after unmount too.
  *
  * @param {object} options
  * @param {import('react-hook-form').UseFormReturn} options.form
@@ -88,7 +88,12 @@ const usePersistedFormValues = ({
     };
   }, [subscribe]);
 
-  return {isRestored, clearRestoredFlag: () => setIsRestored(false)};
+  const clearPersistedValues = () => {
+    setIsRestored(false);
+    dispatch(attemptStorageWrite(() => removeUnsavedForm(formKey)));
+  };
+
+  return {isRestored, clearPersistedValues};
 };
 
 export default usePersistedFormValues;

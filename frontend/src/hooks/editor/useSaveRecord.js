@@ -1,16 +1,27 @@
+import {useNavigation} from '@react-navigation/native';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import {useRef, useState} from 'react';
-import {useDispatch} from 'react-redux';
+import {useStore} from 'react-redux';
+import {selectRecord} from '../../store/recordSelectors';
 import {createRecord, updateRecord} from '../../store/recordThunks';
 import createId from '../../utilities/createId';
 import {
   findConflictingFields,
   getChangedValues,
 } from '../../utilities/recordChanges';
+import {clearDeletedReferences} from '../../utilities/recordReferences';
 
 // The adventures of a deleted campaign may have been deleted with it.
 const FIELDS_NOT_COPIED = ['createdAt', 'updatedAt', 'adventureOrder'];
+
+/** `baseRecord` is absent when `changes` were to create the record. */
+const findConflicts = (baseRecord, currentRecord, changes) =>
+  findConflictingFields(
+    baseRecord ?? omit(currentRecord, Object.keys(changes)),
+    currentRecord,
+    changes,
+  );
 
 /**
  * Writes form values to the server. When the user must decide how to go on,
@@ -20,10 +31,13 @@ const FIELDS_NOT_COPIED = ['createdAt', 'updatedAt', 'adventureOrder'];
  * - `{type: 'deleted', answer}`, answered with 'saveAsNew' or 'cancel'.
  */
 const useSaveRecord = ({entityType, loadedRecord, onReload}) => {
-  const dispatch = useDispatch();
+  const {dispatch, getState} = useStore();
+  const navigation = useNavigation();
   const [prompt, setPrompt] = useState(null);
   // Kept until a save succeeds, so that saving again cannot create a duplicate.
   const newRecordId = useRef(null);
+  // The changes of each save that got no response and may have been applied.
+  const unconfirmedSaves = useRef([]);
 
   const askUser = async question => {
     const choice = await new Promise(answer =>
@@ -34,7 +48,12 @@ const useSaveRecord = ({entityType, loadedRecord, onReload}) => {
     return choice;
   };
 
-  const sendValues = (baseRecord, changes) => {
+  const sendValues = (baseRecord, values) => {
+    const changes = clearDeletedReferences(
+      getState().records,
+      entityType,
+      values,
+    );
     if (baseRecord) {
       return dispatch(
         updateRecord(entityType, baseRecord.id, changes, baseRecord),
@@ -47,16 +66,11 @@ const useSaveRecord = ({entityType, loadedRecord, onReload}) => {
   };
 
   const resolveConflict = async (baseRecord, currentRecord, changes) => {
-    const fieldNames = findConflictingFields(
-      baseRecord ?? omit(currentRecord, Object.keys(changes)),
-      currentRecord,
-      changes,
-    );
     const choice = await askUser({
       type: 'conflict',
       currentRecord,
       changes,
-      fieldNames,
+      fieldNames: findConflicts(baseRecord, currentRecord, changes),
     });
     if (choice === 'reload') {
       onReload(currentRecord);
@@ -75,29 +89,47 @@ const useSaveRecord = ({entityType, loadedRecord, onReload}) => {
     try {
       const record = await sendValues(baseRecord, changes);
       newRecordId.current = null;
+      unconfirmedSaves.current = [];
       return record;
     } catch (error) {
-      if (error.body?.currentRecord) {
+      if (error.isConnectionFailure) {
+        unconfirmedSaves.current.push(changes);
+      }
+      // An editor that was closed during the request cannot show a prompt.
+      const canPrompt = navigation.isFocused();
+      if (canPrompt && error.body?.currentRecord) {
         return resolveConflict(baseRecord, error.body.currentRecord, changes);
       }
-      if (error.code === 'not_found') {
+      if (canPrompt && error.code === 'not_found') {
         return resolveDeletion(baseRecord, changes);
       }
       throw error;
     }
   };
 
+  /** Returns the store's record if it is the result of an unconfirmed save. */
+  const findUnconfirmedRecord = () => {
+    const id = loadedRecord?.id ?? newRecordId.current;
+    const storedRecord = selectRecord(getState(), entityType, id);
+    const isApplied = changes =>
+      findConflicts(loadedRecord, storedRecord, changes).length === 0;
+    return storedRecord && unconfirmedSaves.current.some(isApplied)
+      ? storedRecord
+      : null;
+  };
+
+  // Fields of unconfirmed saves are sent again, in case the user reverted one.
+  const getChanges = values => ({
+    ...pick(values, unconfirmedSaves.current.flatMap(Object.keys)),
+    ...getChangedValues(loadedRecord, pick(values, Object.keys(loadedRecord))),
+  });
+
   /** Resolves to the saved record, or to null if the user chose not to save. */
   const saveRecord = values =>
-    loadedRecord
-      ? saveChanges(
-          loadedRecord,
-          getChangedValues(
-            loadedRecord,
-            pick(values, Object.keys(loadedRecord)),
-          ),
-        )
-      : saveChanges(null, values);
+    saveChanges(
+      findUnconfirmedRecord() ?? loadedRecord,
+      loadedRecord ? getChanges(values) : values,
+    );
 
   return {prompt, saveRecord};
 };

@@ -23,12 +23,16 @@ const FeedbackScreen = ({navigation}) => {
   const isOffline = useIsOffline();
   const showErrorToast = useErrorToast();
   const form = useForm({defaultValues: {text: ''}});
-  usePersistedFormValues({form, formKey: 'feedback'});
+  const {clearPersistedValues} = usePersistedFormValues({
+    form,
+    formKey: 'feedback',
+  });
 
   const sendFeedback = form.handleSubmit(async ({text}) => {
     try {
       await postFeedback({text, appVersion: getAppVersion()});
       form.reset();
+      clearPersistedValues();
       showToast({message: t('settings.feedback.sent')});
       if (navigation.isFocused()) {
         navigation.goBack();
