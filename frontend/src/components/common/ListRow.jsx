@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import useStyles from '../../hooks/useStyles';
 import layout from '../../styles/base/layout';
+import {scaleWithText} from '../../styles/base/text';
 import rowStyles from '../../styles/components/rows';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -28,14 +29,17 @@ const ListRow = ({
       <Content style={styles.content} {...touchableProps}>
         {leading}
         <View style={layout.fill}>
-          <AppText variant="rowTitle" color={titleColor} numberOfLines={2}>
+          <AppText
+            variant="rowTitle"
+            color={titleColor}
+            numberOfLines={scaleWithText(2)}>
             {title}
           </AppText>
           {Boolean(subtitle) && (
             <AppText
               variant="secondary"
               color="textSubtle"
-              numberOfLines={subtitleLineCount}>
+              numberOfLines={scaleWithText(subtitleLineCount)}>
               {subtitle}
             </AppText>
           )}

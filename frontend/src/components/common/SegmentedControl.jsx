@@ -2,7 +2,6 @@ import {useEffect, useRef, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import useStyles from '../../hooks/useStyles';
 import segmentedControlStyles from '../../styles/components/segmentedControl';
-import {sizes} from '../../styles/tokens/spacing';
 import AppText from './AppText';
 import Icon from './Icon';
 import SegmentIndicator from './SegmentIndicator';
@@ -23,14 +22,17 @@ const SegmentedControl = ({
   const styles = useStyles(segmentedControlStyles);
   const scrollViewRef = useRef(null);
   const [layoutByValue, setLayoutByValue] = useState({});
+  const [visibleWidth, setVisibleWidth] = useState(0);
   const selectedLayout = layoutByValue[value];
 
   useEffect(() => {
-    if (selectedLayout) {
-      const x = Math.max(0, selectedLayout.x - sizes.touchTarget);
-      scrollViewRef.current.scrollTo({x});
+    if (selectedLayout && visibleWidth > 0) {
+      const centerX = selectedLayout.x + selectedLayout.width / 2;
+      scrollViewRef.current.scrollTo({
+        x: Math.max(0, centerX - visibleWidth / 2),
+      });
     }
-  }, [selectedLayout]);
+  }, [selectedLayout, visibleWidth]);
 
   const renderSegment = option => {
     const isSelected = option.value === value;
@@ -65,6 +67,7 @@ const SegmentedControl = ({
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
+        onLayout={({nativeEvent: {layout}}) => setVisibleWidth(layout.width)}
         contentContainerStyle={styles.content}>
         {selectedLayout && (
           <SegmentIndicator

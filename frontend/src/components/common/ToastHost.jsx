@@ -1,5 +1,8 @@
+import {StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import layout from '../../styles/base/layout';
 import {sizes, spacing} from '../../styles/tokens/spacing';
 import ToastMessage from './ToastMessage';
 
@@ -14,15 +17,26 @@ const TOAST_CONFIG = {
   dice: renderToast,
 };
 
-/** Shows the toasts of `toastService`, clear of headers and bottom buttons. */
+/**
+ * Shows the toasts of `toastService`, clear of headers, bottom buttons and the
+ * keyboard. The library's own `avoidKeyboard` has no effect on Android.
+ */
 const ToastHost = () => {
   const insets = useSafeAreaInsets();
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      topOffset={insets.top + sizes.headerHeight}
-      bottomOffset={insets.bottom + sizes.floatingButton + spacing.xxl}
-    />
+    <KeyboardAvoidingView
+      behavior="padding"
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}>
+      <View pointerEvents="box-none" style={layout.fill}>
+        <Toast
+          config={TOAST_CONFIG}
+          avoidKeyboard={false}
+          topOffset={insets.top + sizes.headerHeight}
+          bottomOffset={insets.bottom + sizes.floatingButton + spacing.xxl}
+        />
+      </View>
+    </KeyboardAvoidingView>
   );
 };
 

@@ -1,5 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {getTopInsetStyle} from '../../styles/base/insets';
 import styles from '../../styles/screens/firstLaunch';
 import AppText from '../common/AppText';
 import Cover from '../common/covers/Cover';
@@ -9,17 +11,14 @@ import Logo from '../common/Logo';
 
 const BrandHero = () => {
   const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
   return (
-    <View style={styles.hero}>
+    <View style={[styles.hero, getTopInsetStyle(insets)]}>
       <CoverStatusBar />
       <Cover style={StyleSheet.absoluteFill} />
       <CoverShade />
       <Logo size={76} />
-      <AppText
-        role="heading"
-        variant="display"
-        color="onCover"
-        maxFontSizeMultiplier={1.2}>
+      <AppText role="heading" variant="display" color="onCover">
         {t('session.appName')}
       </AppText>
       <AppText variant="prose" color="onCover" isCentered>

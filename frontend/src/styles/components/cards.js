@@ -1,4 +1,5 @@
 import {getSurfaceStyle} from '../base/surfaces';
+import {scaleWithText} from '../base/text';
 import createThemedStyles from '../createThemedStyles';
 import {radius, spacing} from '../tokens/spacing';
 
@@ -7,8 +8,10 @@ export default createThemedStyles(colors => ({
   accent: {backgroundColor: colors.accentContainer},
   highlight: {backgroundColor: colors.highlightContainer},
 
+  // Three fit a row of 320 points, and wrap when the text is larger.
   statCard: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: scaleWithText(88),
     gap: 0,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

@@ -11,9 +11,13 @@ export default createThemedStyles(colors => ({
     paddingRight: spacing.md,
     columnGap: 0,
   },
-  clockControls: {flexDirection: 'row', marginLeft: 'auto'},
+  clockControls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: 'auto',
+  },
   row: {flexDirection: 'row', gap: spacing.xs},
-  timeColumn: {minWidth: 46, paddingTop: spacing.md},
+  timeColumn: {minWidth: 46, paddingTop: spacing.md, paddingRight: spacing.xs},
   entry: {
     ...getSurfaceStyle(colors, 0),
     flex: 1,

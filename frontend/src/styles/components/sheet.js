@@ -3,7 +3,7 @@ import {radius, sizes, spacing} from '../tokens/spacing';
 
 export default createThemedStyles(colors => ({
   modal: {margin: 0},
-  container: {flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none'},
+  container: {flex: 1, justifyContent: 'flex-end'},
   gestureRoot: {
     flexShrink: 1,
     alignSelf: 'center',
@@ -11,6 +11,8 @@ export default createThemedStyles(colors => ({
     maxWidth: sizes.maxSheetWidth,
   },
   tallGestureRoot: {flexBasis: 640},
+  // The second tap of a double tap must not repeat the action that closed the sheet.
+  closing: {pointerEvents: 'box-only'},
   panel: {
     flexGrow: 1,
     flexShrink: 1,

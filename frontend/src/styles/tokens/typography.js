@@ -15,6 +15,13 @@ export const fonts = {
 
 export const MAX_FONT_SCALE = 2;
 
+/** As in the platforms' own text styles, large variants grow less than body text. */
+export const MAX_FONT_SCALE_BY_VARIANT = {
+  display: 1.2,
+  title: 1.5,
+  heading: 1.6,
+};
+
 export const typography = {
   display: {fontFamily: fonts.display, fontSize: 36, lineHeight: 44},
   title: {fontFamily: fonts.display, fontSize: 28, lineHeight: 34},

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import useRecord from '../../../hooks/useRecord';
 import Button from '../Button';
@@ -7,11 +8,23 @@ import Screen from './Screen';
 import ScreenHeader from './ScreenHeader';
 import ScreenScrollView from './ScreenScrollView';
 
-/** Renders `children(record)`, or the "deleted" screen if the record is gone. */
-const RecordGuard = ({entityType, recordId, children}) => {
+/**
+ * Renders `children(record)`, or the "deleted" screen if the record is gone. With
+ * `shouldStayMounted`, a later deletion leaves `children` with the initial record.
+ */
+const RecordGuard = ({
+  entityType,
+  recordId,
+  shouldStayMounted = false,
+  children,
+}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const record = useRecord(entityType, recordId);
+  const storedRecord = useRecord(entityType, recordId);
+  const [initialRecord] = useState(storedRecord);
+  const record = shouldStayMounted
+    ? (storedRecord ?? initialRecord)
+    : storedRecord;
   if (record) {
     return children(record);
   }

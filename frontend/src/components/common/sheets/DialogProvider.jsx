@@ -1,7 +1,6 @@
 import compact from 'lodash/compact';
 import uniqueId from 'lodash/uniqueId';
 import {useMemo, useState} from 'react';
-import {Keyboard} from 'react-native';
 import DialogContext from '../../../context/DialogContext';
 import {SheetStackProvider} from '../../../context/SheetStackContext';
 import DialogSheet from './DialogSheet';
@@ -11,10 +10,7 @@ const DialogProvider = ({children}) => {
   const [dialog, setDialog] = useState(null);
 
   const dialogFunctions = useMemo(() => {
-    const showDialog = options => {
-      Keyboard.dismiss();
-      setDialog({...options, id: uniqueId()});
-    };
+    const showDialog = options => setDialog({...options, id: uniqueId()});
     return {
       showActionSheet: ({actions, ...options}) =>
         showDialog({...options, actions: compact(actions)}),
@@ -36,7 +32,9 @@ const DialogProvider = ({children}) => {
         <DialogSheet
           key={dialog.id}
           dialog={dialog}
-          onFinished={() => setDialog(null)}
+          onFinished={() =>
+            setDialog(current => (current === dialog ? null : current))
+          }
         />
       )}
     </SheetStackProvider>

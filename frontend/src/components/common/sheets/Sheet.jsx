@@ -1,3 +1,5 @@
+import {useEffect} from 'react';
+import {Keyboard, Platform} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
@@ -14,6 +16,10 @@ import {durations} from '../../../styles/tokens/motion';
 import {spacing} from '../../../styles/tokens/spacing';
 import SheetPanel from './SheetPanel';
 
+// `onModalHide` fires before iOS has dismissed the modal's view controller, and
+// until then it cannot present another modal, a file picker or a share sheet.
+const NATIVE_DISMISSAL_MS = Platform.select({ios: 50, default: 0});
+
 /**
  * A bottom sheet with `title`, `headerAccessory`, scrolling `children` and a
  * fixed `footer`. With `hasList` it is tall and the children scroll themselves.
@@ -28,6 +34,13 @@ const Sheet = ({isVisible, onClose, onHidden, hasList, ...panelProps}) => {
   const frame = useSafeAreaFrame();
   const isMotionReduced = useReducedMotion();
   const {isOpen, isMounted, releaseModal} = useSheetPresentation(isVisible);
+
+  useEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
+
   if (!isMounted) {
     return null;
   }
@@ -44,7 +57,7 @@ const Sheet = ({isVisible, onClose, onHidden, hasList, ...panelProps}) => {
       isVisible={isOpen}
       onBackdropPress={() => onClose()}
       onBackButtonPress={() => onClose()}
-      onModalHide={handleModalHide}
+      onModalHide={() => setTimeout(handleModalHide, NATIVE_DISMISSAL_MS)}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={durations.medium}
@@ -61,10 +74,15 @@ const Sheet = ({isVisible, onClose, onHidden, hasList, ...panelProps}) => {
       style={styles.modal}>
       <KeyboardAvoidingView
         behavior="padding"
+        pointerEvents="box-none"
         style={[styles.container, getTopInsetStyle(insets, spacing.lg)]}>
         {/* On Android a modal is outside the app's gesture root. */}
         <GestureHandlerRootView
-          style={[styles.gestureRoot, hasList && styles.tallGestureRoot]}>
+          style={[
+            styles.gestureRoot,
+            hasList && styles.tallGestureRoot,
+            !isOpen && styles.closing,
+          ]}>
           <SheetPanel onClose={onClose} hasList={hasList} {...panelProps} />
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
