@@ -1,10 +1,7 @@
 import example from '../src/examples/en.json';
 import {expect, test} from './support/fixtures';
-
-const pressButton = (scope, name) =>
-  scope.getByRole('button', {name, exact: true}).click();
-
-const openTab = (page, name) => page.getByRole('tab', {name}).click();
+import openScenario from './support/openScenario';
+import {pressButton, selectTab} from './support/pageActions';
 
 const fillAndSave = async (page, valuesByLabel) => {
   for (const [name, value] of Object.entries(valuesByLabel)) {
@@ -27,7 +24,7 @@ test('an organizer writes a small LARP and fixes a finding from Checks', async (
   await app.open();
 
   await test.step('write the cast', async () => {
-    await openTab(page, 'Scenarios');
+    await selectTab(page, 'Scenarios');
     await pressButton(page, 'New scenario');
     await fillAndSave(page, {Title: 'Border Feud'});
     await addRole(page, 'Edda');
@@ -35,7 +32,7 @@ test('an organizer writes a small LARP and fixes a finding from Checks', async (
   });
 
   await test.step('write a plot for both roles', async () => {
-    await openTab(page, 'Plots');
+    await selectTab(page, 'Plots');
     await pressButton(page, 'New plot');
     await fillAndSave(page, {Title: 'The wedding'});
     await pressButton(page, 'Add roles');
@@ -48,7 +45,7 @@ test('an organizer writes a small LARP and fixes a finding from Checks', async (
   });
 
   await test.step('write one side of a relationship', async () => {
-    await openTab(page, 'Relations');
+    await selectTab(page, 'Relations');
     await pressButton(page, 'New relationship');
     await pressButton(sheet, 'Edda');
     await expect(sheet.getByText('Who does Edda know?')).toBeVisible();
@@ -57,7 +54,7 @@ test('an organizer writes a small LARP and fixes a finding from Checks', async (
   });
 
   await test.step('write a schedule entry', async () => {
-    await openTab(page, 'Schedule');
+    await selectTab(page, 'Schedule');
     await pressButton(page, 'New entry');
     await fillAndSave(page, {Title: 'The vows', Hours: '1', Minutes: '30'});
     await expect(
@@ -66,7 +63,7 @@ test('an organizer writes a small LARP and fixes a finding from Checks', async (
   });
 
   await test.step('write the missing side from Checks', async () => {
-    await openTab(page, 'Roles');
+    await selectTab(page, 'Roles');
     await pressButton(page, /To check/);
     await expect(page.getByText('1 thing to check')).toBeVisible();
     await pressButton(page, /Has nothing on Edda/);
@@ -80,24 +77,35 @@ test.describe('the graph', () => {
   const getLabel = (page, name) =>
     page.locator('svg text', {hasText: name}).last();
 
-  test.beforeEach(async ({page, app}) => {
+  const tapLabel = async (page, name) => {
+    const {x, y, width, height} = await getLabel(page, name).boundingBox();
+    await page.mouse.click(x + width / 2, y + height / 2);
+  };
+
+  test.beforeEach(async ({page, app, t}) => {
     await app.open(example);
-    await openTab(page, 'Scenarios');
-    await pressButton(page, /Border Feud/);
-    await openTab(page, 'Relations');
+    await openScenario(page, t, 'Border Feud');
+    await selectTab(page, 'Relations');
   });
 
   test('focuses on a tapped role', async ({page}) => {
-    const {x, y, width, height} = await getLabel(
-      page,
-      'Edda Thorne',
-    ).boundingBox();
-
-    await page.mouse.click(x + width / 2, y + height / 2);
+    await tapLabel(page, 'Edda Thorne');
 
     await expect(
       page.getByRole('button', {name: /Edda Thorne.*relationships/}),
     ).toBeVisible();
+  });
+
+  test('opens the relationship to a neighbour that is filtered out', async ({
+    page,
+  }) => {
+    await page.getByRole('checkbox', {name: 'River Clan'}).click();
+    await expect(page.getByText('5 roles', {exact: true})).toBeVisible();
+    await tapLabel(page, 'Edda Thorne');
+
+    await tapLabel(page, 'Oren Crag');
+
+    await expect(page.getByText('about Oren Crag')).toBeVisible();
   });
 
   test('follows a drag', async ({page}) => {

@@ -1,9 +1,12 @@
+import times from 'lodash/times';
 import {
   buildFaction,
   buildRole,
   buildScenario,
 } from '../__tests__/support/recordBuilders';
 import {expect, test} from './support/fixtures';
+import openScenario from './support/openScenario';
+import {getButton, pressButton, selectTab} from './support/pageActions';
 
 const EMPTY_MESSAGE = 'Nothing yet — create your first adventure or scenario';
 
@@ -24,18 +27,11 @@ const records = {
   ],
 };
 
-const getButton = (page, name) => page.getByRole('button', {name, exact: true});
-
-const openScenario = async page => {
-  await page.getByRole('tab', {name: 'Scenarios'}).click();
-  await page.getByRole('button', {name: 'Border Feud'}).click();
-};
-
 const addFaction = async (page, name) => {
-  await getButton(page, 'Add to the cast').click();
-  await getButton(page.getByRole('dialog'), 'New faction').click();
+  await pressButton(page, 'Add to the cast');
+  await pressButton(page.getByRole('dialog'), 'New faction');
   await page.getByRole('textbox', {name: 'Name', exact: true}).fill(name);
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
 };
 
 test('acceptance check 1: Start leads to an empty Home without asking for credentials', async ({
@@ -45,13 +41,13 @@ test('acceptance check 1: Start leads to an empty Home without asking for creden
   await app.openSignedOut();
   await expect(page.getByRole('textbox')).toHaveCount(0);
 
-  await getButton(page, 'Start').click();
+  await pressButton(page, 'Start');
 
   for (const name of ['Campaigns', 'Adventures', 'Scenarios']) {
-    await page.getByRole('tab', {name}).click();
+    await selectTab(page, name);
     await expect(page.getByText(EMPTY_MESSAGE)).toBeVisible();
   }
-  await page.getByRole('tab', {name: 'Library'}).click();
+  await selectTab(page, 'Library');
   await expect(page.getByText('No NPCs yet')).toBeVisible();
 });
 
@@ -60,22 +56,22 @@ test('acceptance check 2: three new roles appear under their faction', async ({
   app,
 }) => {
   await app.open();
-  await getButton(page, 'New scenario').click();
+  await pressButton(page, 'New scenario');
   await page.getByLabel('Title').fill('Border Feud');
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await addFaction(page, 'River Clan');
   await addFaction(page, 'Hill Clan');
 
-  await getButton(page, 'Add the first role to River Clan').click();
+  await pressButton(page, 'Add the first role to River Clan');
   const nameField = page.getByRole('textbox', {name: 'Name', exact: true});
   for (const name of ['Bram', 'Edda']) {
     await nameField.fill(name);
-    await getButton(page, 'Save and add another').click();
+    await pressButton(page, 'Save and add another');
     await expect(nameField).toBeEmpty();
     await expect(nameField).toBeFocused();
   }
   await nameField.fill('Finn');
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
 
   await expect(getButton(page, 'River Clan, 3 roles')).toBeVisible();
   await expect(getButton(page, /^(Bram|Edda|Finn)$/)).toHaveCount(3);
@@ -84,29 +80,34 @@ test('acceptance check 2: three new roles appear under their faction', async ({
 test('acceptance check 3: the role of a deleted faction appears under Unassigned', async ({
   page,
   app,
+  t,
 }) => {
   await app.open(records);
-  await openScenario(page);
+  await openScenario(page, t, 'Border Feud');
 
-  await getButton(page, 'Actions for Hill Clan').click();
-  await getButton(page, 'Delete').click();
+  await pressButton(page, 'Actions for Hill Clan');
+  await pressButton(page, 'Delete');
   await expect(page.getByText('Delete “Hill Clan”?')).toBeVisible();
-  await getButton(page, 'Delete').click();
+  await pressButton(page, 'Delete');
 
   await expect(getButton(page, 'Unassigned, 1 role')).toBeVisible();
   await expect(getButton(page, /^Oren/)).toBeVisible();
 });
 
-test('Undo restores roles that were deleted together', async ({page, app}) => {
+test('Undo restores roles that were deleted together', async ({
+  page,
+  app,
+  t,
+}) => {
   await app.open(records);
-  await openScenario(page);
-  await getButton(page, 'Select').click();
-  await getButton(page, 'Select all').click();
-  await getButton(page, 'Delete').click();
-  await getButton(page.getByRole('dialog'), 'Delete').click();
+  await openScenario(page, t, 'Border Feud');
+  await pressButton(page, 'Select');
+  await pressButton(page, 'Select all');
+  await pressButton(page, 'Delete');
+  await pressButton(page.getByRole('dialog'), 'Delete');
   await expect(getButton(page, 'Hill Clan, 0 roles')).toBeVisible();
 
-  await getButton(page, 'Undo').click();
+  await pressButton(page, 'Undo');
 
   await expect(getButton(page, 'Hill Clan, 1 role')).toBeVisible();
 });
@@ -114,15 +115,35 @@ test('Undo restores roles that were deleted together', async ({page, app}) => {
 test('a duplicate opens with its roles and without player names', async ({
   page,
   app,
+  t,
 }) => {
   await app.open(records);
-  await openScenario(page);
+  await openScenario(page, t, 'Border Feud');
 
-  await getButton(page, 'More actions').click();
-  await getButton(page, 'Duplicate').click();
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Duplicate');
   await page.getByLabel('Title').fill('Second run');
-  await getButton(page, 'Duplicate').click();
+  await pressButton(page, 'Duplicate');
 
   await expect(page.getByRole('heading', {name: 'Second run'})).toBeVisible();
   await expect(getButton(page, 'Oren')).toBeVisible();
+});
+
+test('going back from a role keeps the scroll position', async ({
+  page,
+  app,
+  t,
+}) => {
+  const roles = times(40, index =>
+    buildRole({scenarioId, name: `Guard ${index}`}),
+  );
+  await app.open({scenarios: [scenario], roles});
+  await openScenario(page, t, 'Border Feud');
+  await getButton(page, 'Guard 0').hover();
+  await page.mouse.wheel(0, 1200);
+  await pressButton(page, 'Guard 20');
+
+  await pressButton(page, 'Back');
+
+  await expect(getButton(page, 'Guard 20')).toBeInViewport();
 });

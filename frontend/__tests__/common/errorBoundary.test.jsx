@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import renderApp from '../support/renderApp';
+import {pressButton} from '../support/userActions';
 
 const renderCrashedApp = async () => {
   // React logs the error that the boundary catches.
@@ -7,11 +8,11 @@ const renderCrashedApp = async () => {
   const getAppVersion = jest.fn(() => {
     throw new Error('getAppVersion failed');
   });
-  const {user} = await renderApp({
+  await renderApp({
     routes: [{name: 'Settings'}],
     deviceServices: {getAppVersion},
   });
-  return {user, getAppVersion};
+  return {getAppVersion};
 };
 
 afterEach(() => console.error.mockRestore());
@@ -23,10 +24,10 @@ it('replaces a screen that fails to render with a message', async () => {
 });
 
 it('renders the app again after Restart', async () => {
-  const {user, getAppVersion} = await renderCrashedApp();
+  const {getAppVersion} = await renderCrashedApp();
   getAppVersion.mockReturnValue('1.0.0');
 
-  await user.press(screen.getByRole('button', {name: 'Restart'}));
+  await pressButton('Restart');
 
   expect(await screen.findByText('Export JSON')).toBeOnTheScreen();
 });

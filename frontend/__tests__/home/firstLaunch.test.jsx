@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import * as localize from 'react-native-localize';
 import renderApp from '../support/renderApp';
+import {pressButton} from '../support/userActions';
 
 const EMPTY_MESSAGE = 'Nothing yet — create your first adventure or scenario';
 
@@ -14,7 +15,7 @@ it.each([
   async (tabName, expectedMessage) => {
     const {user} = await renderApp({isSignedIn: false});
 
-    await user.press(screen.getByRole('button', {name: 'Start'}));
+    await pressButton('Start');
     await user.press(await screen.findByRole('tab', {name: tabName}));
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
@@ -36,7 +37,7 @@ it('creates the profile in the chosen language', async () => {
   const {user, server} = await renderApp({isSignedIn: false});
 
   await user.press(screen.getByRole('radio', {name: 'Deutsch'}));
-  await user.press(screen.getByRole('button', {name: 'Starten'}));
+  await pressButton('Starten');
   await screen.findByRole('tab', {name: 'Kampagnen'});
 
   expect(server.getRequests('POST /session/anonymous')[0].body).toEqual({
@@ -45,21 +46,21 @@ it('creates the profile in the chosen language', async () => {
 });
 
 it('asks for a connection when Start fails', async () => {
-  const {user, goOffline} = await renderApp({isSignedIn: false});
+  const {goOffline} = await renderApp({isSignedIn: false});
   await goOffline();
 
-  await user.press(screen.getByRole('button', {name: 'Start'}));
+  await pressButton('Start');
 
   expect(await screen.findByText('Connect once to start')).toBeOnTheScreen();
 });
 
 it('starts on Retry once the connection is back', async () => {
-  const {user, goOffline, goOnline} = await renderApp({isSignedIn: false});
+  const {goOffline, goOnline} = await renderApp({isSignedIn: false});
   await goOffline();
-  await user.press(screen.getByRole('button', {name: 'Start'}));
+  await pressButton('Start');
   await goOnline();
 
-  await user.press(await screen.findByRole('button', {name: 'Retry'}));
+  await pressButton('Retry');
 
   expect(await screen.findByText(EMPTY_MESSAGE)).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {buildScenario} from '../support/recordBuilders';
 import renderApp from '../support/renderApp';
 import TestServer from '../support/TestServer';
+import {enterText, pressButton} from '../support/userActions';
 
 const scenarios = [
   buildScenario({title: 'Ashfall', updatedAt: '2025-01-01T12:00:00.000Z'}),
@@ -28,7 +29,7 @@ it('lists the last edited record first', async () => {
 
 it('keeps the chosen sort order after a restart', async () => {
   const {user, restartApp} = await renderScenariosTab();
-  await user.press(screen.getByRole('button', {name: 'Sort by: Last edited'}));
+  await pressButton('Sort by: Last edited');
   await user.press(await screen.findByRole('radio', {name: 'A to Z'}));
   await screen.findByRole('button', {name: 'Sort by: A to Z'});
 
@@ -49,9 +50,9 @@ it('shows a loading state during the first sync', async () => {
 it('loads the records on Retry after a failed first sync', async () => {
   const server = new TestServer();
   server.failNextRequest('GET /sync', {status: 429, code: 'throttled'});
-  const {user} = await renderScenariosTab({server});
+  await renderScenariosTab({server});
 
-  await user.press(screen.getByRole('button', {name: 'Retry'}));
+  await pressButton('Retry');
 
   expect(await screen.findByText('Ashfall')).toBeOnTheScreen();
 });
@@ -72,11 +73,21 @@ it('offers no "+" menu offline', async () => {
   expect(screen.queryByRole('button', {name: 'Create'})).toBeNull();
 });
 
-it('opens an editor from the "+" menu', async () => {
-  const {user} = await renderScenariosTab();
+it('lists a scenario that was created from the "+" menu of another tab', async () => {
+  await renderApp({records: {scenarios}});
+  await pressButton('Create');
+  await pressButton('New scenario');
+  await screen.findByLabelText('Premise');
+  await enterText('Title', 'Border Feud');
+  await pressButton('Save');
 
-  await user.press(screen.getByRole('button', {name: 'Create'}));
-  await user.press(await screen.findByRole('button', {name: 'New scenario'}));
+  await pressButton('Back');
 
-  expect(await screen.findByLabelText('Premise')).toBeOnTheScreen();
+  expect(await screen.findByText('3 scenarios')).toBeOnTheScreen();
+});
+
+it('says only that a tab is empty when another tab has records', async () => {
+  await renderApp({records: {scenarios}});
+
+  expect(screen.getByText('No campaigns yet')).toBeOnTheScreen();
 });

@@ -1,11 +1,13 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import PlayerViewScreen from '../../src/screens/larp/PlayerViewScreen';
+import {showToast} from '../../src/services/toastService';
 import {
   buildLink,
   buildPlotPart,
   buildRelationship,
   buildScheduleEntry,
 } from '../support/recordBuilders';
+import {runAndFlush} from '../support/systemEvents';
 import {pressButton} from '../support/userActions';
 import {
   edda,
@@ -103,6 +105,11 @@ const renderSheet = async () => {
   return app;
 };
 
+const holdLeaveButton = user =>
+  user.longPress(screen.getByRole('button', {name: 'Hold to leave'}), {
+    duration: 1000,
+  });
+
 it('shows every text that was written for the player', async () => {
   await renderSheet();
 
@@ -149,6 +156,37 @@ it('adds the goals when the organizer selects them', async () => {
   expect(screen.getByText('Keep the ford.')).toBeOnTheScreen();
 });
 
+describe('toasts', () => {
+  const showMarkedToast = () =>
+    runAndFlush(() => showToast({message: MARKER, tone: 'error'}));
+
+  it('hides one that was visible before', async () => {
+    await renderScenario('PlayerView', {roleId: edda.id});
+    await showMarkedToast();
+
+    await pressButton('Show the sheet');
+
+    expect(screen.queryByText(MARKER)).not.toBeOnTheScreen();
+  });
+
+  it('drops one that arrives later', async () => {
+    await renderSheet();
+
+    await showMarkedToast();
+
+    expect(screen.queryByText(MARKER)).not.toBeOnTheScreen();
+  });
+
+  it('shows them again after leaving', async () => {
+    const {user} = await renderSheet();
+    await holdLeaveButton(user);
+
+    await showMarkedToast();
+
+    expect(screen.getByText(MARKER)).toBeOnTheScreen();
+  });
+});
+
 describe('leaving', () => {
   it('ignores the back button', async () => {
     const {pressBackButton} = await renderSheet();
@@ -169,9 +207,7 @@ describe('leaving', () => {
   it('takes a long press', async () => {
     const {user} = await renderSheet();
 
-    await user.longPress(screen.getByRole('button', {name: 'Hold to leave'}), {
-      duration: 1000,
-    });
+    await holdLeaveButton(user);
 
     expect(screen.queryByText('You are')).not.toBeOnTheScreen();
   });

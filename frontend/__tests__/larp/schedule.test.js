@@ -57,6 +57,20 @@ it('opens the entry that a search result points to', async () => {
   ).toBeOnTheScreen();
 });
 
+it('updates the open entry after a sync', async () => {
+  const entryId = scheduleEntries[2].id;
+  const {server, returnToForeground} = await renderTab({
+    focusedEntryId: entryId,
+  });
+  server.updateRecord(entryId, {startOffsetMinutes: 90});
+
+  await returnToForeground();
+
+  expect(
+    await screen.findByRole('heading', {name: 'At 1:30'}),
+  ).toBeOnTheScreen();
+});
+
 describe('the editor', () => {
   it('saves a time on the second day', async () => {
     const {server} = await renderScenario('ScheduleEntryEditor', {scenarioId});

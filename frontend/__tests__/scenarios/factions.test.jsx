@@ -1,15 +1,16 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {enterText, pressButton} from '../support/userActions';
 import {renderBorderFeud, SCENARIO_ROUTE, scenarioId} from './borderFeud';
 
 const EDITOR_ROUTE = {name: 'FactionEditor', params: {scenarioId}};
 
 it('acceptance check 3: the roles of a deleted faction appear under Unassigned', async () => {
-  const {user} = await renderBorderFeud(SCENARIO_ROUTE);
+  await renderBorderFeud(SCENARIO_ROUTE);
 
-  await user.press(screen.getByRole('button', {name: 'Actions for Hill Clan'}));
-  await user.press(await screen.findByRole('button', {name: 'Delete'}));
+  await pressButton('Actions for Hill Clan');
+  await pressButton('Delete');
   await screen.findByText('Delete “Hill Clan”?');
-  await user.press(screen.getByRole('button', {name: 'Delete'}));
+  await pressButton('Delete');
 
   expect(
     await screen.findByRole('button', {name: 'Unassigned, 2 roles'}),
@@ -17,10 +18,10 @@ it('acceptance check 3: the roles of a deleted faction appear under Unassigned',
 });
 
 it('adds a new faction last, in an unused colour', async () => {
-  const {user, server} = await renderBorderFeud(SCENARIO_ROUTE, EDITOR_ROUTE);
-  await user.paste(screen.getByLabelText('Name'), 'The Abbey');
+  const {server} = await renderBorderFeud(SCENARIO_ROUTE, EDITOR_ROUTE);
+  await enterText('Name', 'The Abbey');
 
-  await user.press(screen.getByRole('button', {name: 'Save'}));
+  await pressButton('Save');
   await screen.findByText('Saved');
 
   expect(server.getRecords('factions')[2]).toMatchObject({
@@ -31,9 +32,9 @@ it('adds a new faction last, in an unused colour', async () => {
 });
 
 it('flags a colour that is not a hex value', async () => {
-  const {user} = await renderBorderFeud(EDITOR_ROUTE);
+  await renderBorderFeud(EDITOR_ROUTE);
 
-  await user.paste(screen.getByLabelText('Hex value'), 'blue');
+  await enterText('Hex value', 'blue');
 
   expect(
     await screen.findByText('Enter # and six hex digits, like #58A6D6.'),
@@ -41,13 +42,13 @@ it('flags a colour that is not a hex value', async () => {
 });
 
 it('stores the order after "Move up"', async () => {
-  const {user, server} = await renderBorderFeud({
+  const {server} = await renderBorderFeud({
     name: 'FactionOrder',
     params: {scenarioId},
   });
 
-  await user.press(screen.getByRole('button', {name: 'Arrange Hill Clan'}));
-  await user.press(await screen.findByRole('button', {name: 'Move up'}));
+  await pressButton('Arrange Hill Clan');
+  await pressButton('Move up');
 
   await waitFor(() =>
     expect(server.getRecords('factions')).toMatchObject([

@@ -1,4 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {enterText, pressButton} from '../support/userActions';
 import {
   hillClan,
   oren,
@@ -22,9 +23,9 @@ describe('Role detail', () => {
   });
 
   it('shows secrets after a tap', async () => {
-    const {user} = await renderBorderFeud(DETAIL_ROUTE);
+    await renderBorderFeud(DETAIL_ROUTE);
 
-    await user.press(screen.getByRole('button', {name: 'Reveal secrets'}));
+    await pressButton('Reveal secrets');
 
     expect(screen.getByText('He burned the granary.')).toBeOnTheScreen();
   });
@@ -48,16 +49,14 @@ describe('Role editor', () => {
     await user.press(screen.getByRole('radio', {name: 'River Clan'}));
 
     for (const name of ['Bram', 'Edda']) {
-      await user.paste(screen.getByLabelText('Name'), name);
-      await user.press(
-        screen.getByRole('button', {name: 'Save and add another'}),
-      );
+      await enterText('Name', name);
+      await pressButton('Save and add another');
       await waitFor(() =>
         expect(screen.getByLabelText('Name')).toHaveDisplayValue(''),
       );
     }
-    await user.paste(screen.getByLabelText('Name'), 'Finn');
-    await user.press(screen.getByRole('button', {name: 'Save'}));
+    await enterText('Name', 'Finn');
+    await pressButton('Save');
 
     expect(
       await screen.findByRole('button', {name: 'River Clan, 3 roles'}),
@@ -70,9 +69,9 @@ describe('Role editor', () => {
   ])(
     'returns to Scenario detail after saving a role opened from %s',
     async (_, routes) => {
-      const {user} = await renderBorderFeud(...routes);
+      await renderBorderFeud(...routes);
 
-      await user.press(screen.getByRole('button', {name: 'Save'}));
+      await pressButton('Save');
 
       expect(await screen.findByText('LARP scenario')).toBeOnTheScreen();
     },
@@ -80,12 +79,12 @@ describe('Role editor', () => {
 
   it('removes an additional faction that becomes the main one', async () => {
     const {user, server} = await renderBorderFeud(EDITOR_ROUTE);
-    await user.press(screen.getByRole('button', {name: 'Additional factions'}));
+    await pressButton('Additional factions');
     await user.press(screen.getByRole('checkbox', {name: 'River Clan'}));
 
     await user.press(screen.getByRole('radio', {name: 'River Clan'}));
     await user.press(screen.getByRole('checkbox', {name: 'Hill Clan'}));
-    await user.press(screen.getByRole('button', {name: 'Save'}));
+    await pressButton('Save');
     await screen.findByText('Saved');
 
     expect(server.getRecords('roles')[0]).toMatchObject({

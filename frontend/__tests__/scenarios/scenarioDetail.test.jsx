@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {enterText, pressButton} from '../support/userActions';
 import {
   oren,
   renderBorderFeud,
@@ -9,28 +10,54 @@ import {
 } from './borderFeud';
 
 it('hides the roles of a collapsed faction', async () => {
-  const {user} = await renderBorderFeud(SCENARIO_ROUTE);
+  await renderBorderFeud(SCENARIO_ROUTE);
 
-  await user.press(screen.getByRole('button', {name: 'Hill Clan, 2 roles'}));
+  await pressButton('Hill Clan, 2 roles');
 
   expect(screen.queryByText('Oren')).toBeNull();
 });
 
 it('finds a role inside a collapsed faction', async () => {
-  const {user} = await renderBorderFeud(SCENARIO_ROUTE);
-  await user.press(screen.getByRole('button', {name: 'Collapse all'}));
+  await renderBorderFeud(SCENARIO_ROUTE);
+  await pressButton('Collapse all');
 
-  await user.paste(screen.getByLabelText('Find a role or player'), 'oren');
+  await enterText('Find a role or player', 'oren');
 
   expect(await screen.findByText('Oren')).toBeOnTheScreen();
 });
 
 it('says so when no role matches', async () => {
-  const {user} = await renderBorderFeud(SCENARIO_ROUTE);
+  await renderBorderFeud(SCENARIO_ROUTE);
 
-  await user.paste(screen.getByLabelText('Find a role or player'), 'zzz');
+  await enterText('Find a role or player', 'zzz');
 
   expect(await screen.findByText('No matches')).toBeOnTheScreen();
+});
+
+it('keeps the role filter across a tab change', async () => {
+  const {user} = await renderBorderFeud(SCENARIO_ROUTE);
+  await pressButton('Filter roles');
+  await user.press(await screen.findByRole('checkbox', {name: 'Has secrets'}));
+  await pressButton('Done');
+
+  await user.press(screen.getByRole('tab', {name: 'Plots'}));
+  await user.press(screen.getByRole('tab', {name: 'Roles'}));
+
+  expect(
+    screen.getByRole('button', {name: 'Hill Clan, 1 role'}),
+  ).toBeOnTheScreen();
+});
+
+it('keeps the query after going back from a role', async () => {
+  const {pressBackButton} = await renderBorderFeud(SCENARIO_ROUTE);
+  await enterText('Find a role or player', 'oren');
+  await pressButton('Oren');
+
+  await pressBackButton();
+
+  expect(screen.getByLabelText('Find a role or player')).toHaveDisplayValue(
+    'oren',
+  );
 });
 
 it('moves the selected roles in one request', async () => {
@@ -39,7 +66,7 @@ it('moves the selected roles in one request', async () => {
   await user.longPress(screen.getByRole('button', {name: 'Oren'}));
   await user.press(screen.getByRole('checkbox', {name: 'Tam'}));
 
-  await user.press(screen.getByRole('button', {name: 'Move'}));
+  await pressButton('Move');
   await user.press(screen.getAllByRole('button', {name: 'River Clan'}).at(-1));
   await screen.findByText('2 roles moved to River Clan');
 
@@ -49,8 +76,8 @@ it('moves the selected roles in one request', async () => {
 });
 
 it('ends the selection on the back button and stays on the screen', async () => {
-  const {user, pressBackButton} = await renderBorderFeud(SCENARIO_ROUTE);
-  await user.press(screen.getByRole('button', {name: 'Select'}));
+  const {pressBackButton} = await renderBorderFeud(SCENARIO_ROUTE);
+  await pressButton('Select');
 
   await pressBackButton();
 

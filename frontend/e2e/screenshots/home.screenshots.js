@@ -1,3 +1,4 @@
+import {pressButton, pressRow, selectTab} from '../support/pageActions';
 import {expect, test} from '../support/screenshotFixtures';
 
 test('First launch', async ({page, app, t, capture}) => {
@@ -5,7 +6,7 @@ test('First launch', async ({page, app, t, capture}) => {
   await capture('first-launch');
 
   await app.goOffline();
-  await page.getByRole('button', {name: t('session.start')}).click();
+  await pressButton(page, t('session.start'));
   await expect(page.getByText(t('session.connectOnce'))).toBeVisible();
   await capture('first-launch-offline');
 });
@@ -15,20 +16,17 @@ test('Home with records', async ({page, app, t, capture}) => {
   await capture('home-campaigns');
 
   for (const entityType of ['adventures', 'scenarios']) {
-    await page.getByRole('tab', {name: t(`home.tabs.${entityType}`)}).click();
+    await selectTab(page, t(`home.tabs.${entityType}`));
     await capture(`home-${entityType}`);
   }
 
-  await page.getByRole('button', {name: t('common.sortOrder.label')}).click();
+  await pressRow(page, t('common.sortOrder.label'));
   await capture('home-sort-order');
   await page.getByRole('radio', {name: t('common.sortOrder.title')}).click();
 
-  await page.getByRole('button', {name: t('home.create')}).click();
+  await pressButton(page, t('home.create'));
   await capture('home-create-menu');
-  await page
-    .getByRole('button', {name: t('common.closeSheet')})
-    .last()
-    .click();
+  await pressButton(page, t('common.closeSheet'));
 
   await app.goOffline();
   await capture('home-offline');
@@ -38,18 +36,36 @@ test('Home without records', async ({page, app, t, capture}) => {
   await app.open(null);
   await capture('home-empty-campaigns');
 
-  await page.getByRole('tab', {name: t('home.tabs.adventures')}).click();
+  await selectTab(page, t('home.tabs.adventures'));
   await capture('home-empty-adventures');
+});
+
+test('Home with an empty tab', async ({app, example, capture}) => {
+  await app.open({scenarios: example.scenarios});
+  await capture('home-empty-tab');
 });
 
 test('Home during the first sync', async ({page, app, t, capture}) => {
   const syncRoute = new Promise(resolve => page.route('**/sync*', resolve));
   await app.openSignedOut();
-  await page.getByRole('button', {name: t('session.start')}).click();
+  await pressButton(page, t('session.start'));
   await expect(page.getByText(t('home.loading', {count: 0}))).toBeVisible();
   await capture('home-first-sync');
 
   await (await syncRoute).abort();
   await expect(page.getByText(t('home.firstSyncFailed'))).toBeVisible();
   await capture('home-first-sync-failed');
+});
+
+test('the crash screen', async ({page, app, t, capture}) => {
+  await page.addInitScript(() => {
+    indexedDB.open = () => {
+      throw new Error('The device storage is unreadable');
+    };
+    // React logs the error that the boundary catches.
+    console.error = () => {};
+  });
+  await app.openSignedOut();
+  await expect(page.getByText(t('common.crash.title'))).toBeVisible();
+  await capture('crash');
 });

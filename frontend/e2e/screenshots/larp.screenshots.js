@@ -1,25 +1,18 @@
+import openScenario from '../support/openScenario';
+import {pressButton, pressRow, selectTab} from '../support/pageActions';
 import {expect, test} from '../support/screenshotFixtures';
 
-const pressButton = (page, name) =>
-  page.getByRole('button', {name}).last().click();
-
-const openTab = (page, t, tab) =>
-  page.getByRole('tab', {name: t(`scenarios.tabs.${tab}`)}).click();
+const openTab = (page, t, tab) => selectTab(page, t(`scenarios.tabs.${tab}`));
 
 const closeSheet = async (page, t) => {
   await pressButton(page, t('common.closeSheet'));
   await expect(page.getByRole('dialog')).toBeHidden();
 };
 
-const openScenario = async ({page, app, t, records}) => {
-  await app.open(records);
-  await page.getByRole('tab', {name: t('home.tabs.scenarios')}).click();
-  await pressButton(page, records.scenarios[0].title);
-};
-
 test('Relations', async ({page, app, t, example, capture}) => {
   const [{name: roleName}] = example.roles;
-  await openScenario({page, app, t, records: example});
+  await app.open();
+  await openScenario(page, t, example.scenarios[0].title);
   await openTab(page, t, 'relations');
   const label = await page
     .locator('svg text', {
@@ -37,7 +30,7 @@ test('Relations', async ({page, app, t, example, capture}) => {
 
   await pressButton(page, t('relationships.showList'));
   await capture('relations-list');
-  await pressButton(page, roleName);
+  await pressRow(page, roleName);
   await capture('relationship-sheet');
   await pressButton(page.getByRole('dialog'), t('common.edit'));
   await capture('relationship-editor');
@@ -52,10 +45,11 @@ test('Relations', async ({page, app, t, example, capture}) => {
 });
 
 test('Plots', async ({page, app, t, example, capture}) => {
-  await openScenario({page, app, t, records: example});
+  await app.open();
+  await openScenario(page, t, example.scenarios[0].title);
   await openTab(page, t, 'plots');
   await capture('plots');
-  await pressButton(page, example.plots[0].title);
+  await pressRow(page, example.plots[0].title);
   await capture('plot-detail');
 
   await pressButton(page, t('plots.addRoles.title'));
@@ -69,7 +63,7 @@ test('Plots', async ({page, app, t, example, capture}) => {
   await pressButton(page, t('common.edit'));
   await capture('plot-editor');
   await pressButton(page, t('common.close'));
-  await pressButton(page, t('plots.part.actionsFor', {name: ''}));
+  await pressRow(page, t('plots.part.actionsFor', {name: ''}));
   await pressButton(page, t('plots.part.edit'));
   await expect(page.getByRole('textbox')).toBeVisible();
   await capture('plot-part-editor');
@@ -77,17 +71,18 @@ test('Plots', async ({page, app, t, example, capture}) => {
 
 test('Schedule', async ({page, app, t, example, capture}) => {
   const {title} = example.scheduleEntries[2];
-  await openScenario({page, app, t, records: example});
+  await app.open();
+  await openScenario(page, t, example.scenarios[0].title);
   await openTab(page, t, 'schedule');
   await capture('schedule');
 
   await pressButton(page, t('schedule.clock.action.notStarted'));
-  await pressButton(page, title);
+  await pressRow(page, title);
   await capture('schedule-entry');
   await pressButton(page, t('schedule.clock.setHere'));
   await capture('schedule-running');
 
-  await pressButton(page, title);
+  await pressRow(page, title);
   await pressButton(page.getByRole('dialog'), t('common.edit'));
   await capture('schedule-editor');
   await pressButton(page, t('common.close'));
@@ -98,8 +93,9 @@ test('Schedule', async ({page, app, t, example, capture}) => {
 });
 
 test('Checks', async ({page, app, t, example, capture}) => {
-  await openScenario({page, app, t, records: example});
-  await pressButton(page, t('scenarios.statistics.toCheck'));
+  await app.open();
+  await openScenario(page, t, example.scenarios[0].title);
+  await pressRow(page, t('scenarios.statistics.toCheck'));
   await capture('checks');
   await pressButton(page, t('checks.settings.title'));
   await capture('checks-settings');
@@ -107,7 +103,8 @@ test('Checks', async ({page, app, t, example, capture}) => {
 
 test('drop-out and player view', async ({page, app, t, example, capture}) => {
   const [{name: roleName}] = example.roles;
-  await openScenario({page, app, t, records: example});
+  await app.open();
+  await openScenario(page, t, example.scenarios[0].title);
   await page.getByText(roleName, {exact: true}).click();
 
   await pressButton(page, t('common.moreActions'));
@@ -119,7 +116,7 @@ test('drop-out and player view', async ({page, app, t, example, capture}) => {
   await page.getByText(t('dropOut.handOver'), {exact: true}).first().click();
   await capture('drop-out-hand-over');
   await closeSheet(page, t);
-  await page.getByRole('button', {name: t('common.back'), exact: true}).click();
+  await pressButton(page, t('common.back'));
 
   await pressButton(page, t('roles.showToPlayer'));
   await page.getByRole('switch', {name: t('roles.fields.goals')}).click();
@@ -130,12 +127,13 @@ test('drop-out and player view', async ({page, app, t, example, capture}) => {
 
 test('an empty scenario', async ({page, app, t, example, capture}) => {
   const scenarios = [{...example.scenarios[0], playerCount: 0}];
-  await openScenario({page, app, t, records: {scenarios}});
+  await app.open({scenarios});
+  await openScenario(page, t, scenarios[0].title);
   for (const tab of ['plots', 'relations', 'schedule']) {
     await openTab(page, t, tab);
     await capture(`${tab}-empty`);
   }
   await openTab(page, t, 'roles');
-  await pressButton(page, t('scenarios.statistics.toCheck'));
+  await pressRow(page, t('scenarios.statistics.toCheck'));
   await capture('checks-empty');
 });

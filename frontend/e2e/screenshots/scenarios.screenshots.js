@@ -1,16 +1,10 @@
+import openScenario from '../support/openScenario';
+import {pressButton} from '../support/pageActions';
 import {expect, test} from '../support/screenshotFixtures';
 
-const pressButton = (page, name) =>
-  page.getByRole('button', {name}).last().click();
-
-const openScenario = async ({page, app, t, example}) => {
-  await app.open();
-  await page.getByRole('tab', {name: t('home.tabs.scenarios')}).click();
-  await pressButton(page, example.scenarios[0].title);
-};
-
 test('Scenario detail', async ({page, app, t, example, capture}) => {
-  await openScenario({page, app, t, example});
+  await app.open();
+  await openScenario(page, t, example.scenarios[0].title);
   await capture('scenario-detail');
 
   await pressButton(page, t('common.moreActions'));
@@ -40,7 +34,8 @@ test('Scenario detail', async ({page, app, t, example, capture}) => {
 });
 
 test('role selection', async ({page, app, t, example, capture}) => {
-  await openScenario({page, app, t, example});
+  await app.open();
+  await openScenario(page, t, example.scenarios[0].title);
   await pressButton(page, t('roles.select'));
   await page.mouse.wheel(0, 400);
   await page.getByRole('checkbox').nth(0).click();
@@ -56,7 +51,8 @@ test('role selection', async ({page, app, t, example, capture}) => {
 });
 
 test('factions', async ({page, app, t, example, capture}) => {
-  await openScenario({page, app, t, example});
+  await app.open();
+  await openScenario(page, t, example.scenarios[0].title);
   await pressButton(page, t('common.moreActions'));
   await pressButton(page, t('factions.reorder'));
   await expect(page.getByText(t('factions.reorderHint'))).toBeVisible();
@@ -67,12 +63,13 @@ test('factions', async ({page, app, t, example, capture}) => {
     .click();
   await capture('faction-detail');
 
-  await page.getByRole('button', {name: t('common.edit'), exact: true}).click();
+  await pressButton(page, t('common.edit'));
   await capture('faction-editor');
 });
 
 test('roles', async ({page, app, api, t, example, capture}) => {
-  await openScenario({page, app, t, example});
+  await app.open();
+  await openScenario(page, t, example.scenarios[0].title);
   await page.mouse.wheel(0, 300);
   await pressButton(page, /^Edda/);
   await capture('role-detail');
@@ -81,7 +78,7 @@ test('roles', async ({page, app, api, t, example, capture}) => {
   await page.mouse.wheel(0, 400);
   await capture('role-detail-secrets');
 
-  await page.getByRole('button', {name: t('common.edit'), exact: true}).click();
+  await pressButton(page, t('common.edit'));
   await capture('role-editor');
   await pressButton(page, t('common.close'));
 

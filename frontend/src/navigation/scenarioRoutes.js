@@ -12,6 +12,10 @@ export default {
   FactionOrder: {component: FactionOrderScreen},
   RoleDetail: {component: RoleDetailScreen},
   RoleEditor: {component: RoleEditorScreen},
-  ScenarioDetail: {component: ScenarioDetailScreen},
+  // A swipe across the screen pans the graph, so only the edge swipes back.
+  ScenarioDetail: {
+    component: ScenarioDetailScreen,
+    options: {fullScreenGestureEnabled: false},
+  },
   ScenarioEditor: {component: ScenarioEditorScreen},
 };

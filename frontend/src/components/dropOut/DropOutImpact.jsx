@@ -72,7 +72,7 @@ const DropOutImpact = ({role}) => {
             <DetailHeading
               entityType="roles"
               record={role}
-              subtitle={role.playerName || t('dropOut.notCast')}
+              subtitle={role.playerName || t('roles.filter.conditions.notCast')}
             />
             <View style={layout.wrapRow}>
               <StatCard value={affectedPlots.length} label={t('plots.title')} />

@@ -19,7 +19,10 @@ import FocusedRoleRow from './FocusedRoleRow';
 import GraphCanvas from './GraphCanvas';
 import GraphSummaryRow from './GraphSummaryRow';
 
-/** The graph view of the Relations tab. Tapping an NPC opens its relationship. */
+/**
+ * The graph view of the Relations tab. Tapping a neighbour that has no node of
+ * its own (an NPC, or a role that is filtered out) opens the relationship.
+ */
 const RelationsGraph = ({roles, relationships, focusedRole, onFocusRole}) => {
   const styles = useStyles(graphStyles);
   const insets = useSafeAreaInsets();
@@ -35,7 +38,9 @@ const RelationsGraph = ({roles, relationships, focusedRole, onFocusRole}) => {
   const {item: openConnection, openItem, sheetProps} = useItemSheet();
 
   const handleTapNode = node =>
-    node?.connection?.isNpc ? openItem(node.connection) : onFocusRole(node?.id);
+    node && !graph.nodes.some(({id}) => id === node.id)
+      ? openItem(node.connection)
+      : onFocusRole(node?.id);
 
   return (
     <View style={[styles.container, getBottomInsetStyle(insets, spacing.md)]}>

@@ -1,9 +1,12 @@
+import isEmpty from 'lodash/isEmpty';
 import {useTranslation} from 'react-i18next';
 import useCreateActions from '../../hooks/home/useCreateActions';
 import useImportExample from '../../hooks/examples/useImportExample';
 import useIsOffline from '../../hooks/useIsOffline';
+import useRecordMaps from '../../hooks/useRecordMaps';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
+import HomeTabEmptyState from './HomeTabEmptyState';
 
 /** The first entity type gets the primary button. */
 const OFFERED_ENTITY_TYPES = {
@@ -17,6 +20,12 @@ const HomeEmptyState = ({entityType, onStartDraft}) => {
   const isOffline = useIsOffline();
   const createActions = useCreateActions();
   const {importExample, isImporting} = useImportExample();
+  const {campaigns, adventures, scenarios} = useRecordMaps();
+
+  if (![campaigns, adventures, scenarios].every(isEmpty)) {
+    return <HomeTabEmptyState entityType={entityType} />;
+  }
+
   return (
     <EmptyState title={t('home.empty')}>
       {OFFERED_ENTITY_TYPES[entityType].map((offeredType, index) => (

@@ -1,18 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import useKeepAwake from '../../hooks/useKeepAwake';
-import {getTopInsetStyle} from '../../styles/base/insets';
-import layout from '../../styles/base/layout';
 import playerViewStyles from '../../styles/screens/playerView';
 import {recordIcons} from '../../styles/tokens/icons';
 import hasText from '../../utilities/hasText';
 import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';
-import BottomBar from '../common/screen/BottomBar';
-import Screen from '../common/screen/Screen';
 import Markdown from '../markdown/Markdown';
-import HoldToLeaveButton from './HoldToLeaveButton';
 import PlayerSheetSection from './PlayerSheetSection';
 
 const FIELD_ICONS = {brief: 'id-card', goals: 'bullseye', secrets: 'key'};
@@ -23,62 +16,53 @@ const FIELD_ICONS = {brief: 'id-card', goals: 'bullseye', secrets: 'key'};
  */
 const PlayerSheet = ({sheet}) => {
   const {t} = useTranslation();
-  const insets = useSafeAreaInsets();
   const {name, playerText, optionalFields, factions, plotParts, relationships} =
     sheet;
   const isEmpty =
     !hasText(playerText) &&
     [optionalFields, factions, plotParts, relationships].flat().length === 0;
-  useKeepAwake();
 
   return (
-    <Screen>
-      <View style={[layout.fill, getTopInsetStyle(insets)]}>
-        <ScrollView contentContainerStyle={playerViewStyles.content}>
-          <View style={playerViewStyles.heading}>
-            <Avatar name={name} size={72} />
-            <AppText variant="sectionLabel" color="highlight">
-              {t('playerView.youAre')}
-            </AppText>
-            <AppText role="heading" variant="title" isCentered>
-              {name}
-            </AppText>
-          </View>
-          {isEmpty && (
-            <AppText color="textSubtle" isCentered>
-              {t('playerView.empty')}
-            </AppText>
-          )}
-          {hasText(playerText) && <Markdown text={playerText} />}
-          {optionalFields.map(({fieldName, text}) => (
-            <PlayerSheetSection
-              key={fieldName}
-              label={t(`roles.fields.${fieldName}`)}
-              icon={FIELD_ICONS[fieldName]}
-              entries={[{id: fieldName, playerText: text}]}
-            />
-          ))}
-          <PlayerSheetSection
-            label={t('playerView.factions')}
-            icon={recordIcons.factions}
-            entries={factions}
-          />
-          <PlayerSheetSection
-            label={t('playerView.plotParts')}
-            icon={recordIcons.plotParts}
-            entries={plotParts}
-          />
-          <PlayerSheetSection
-            label={t('playerView.relationships')}
-            icon={recordIcons.relationships}
-            entries={relationships}
-          />
-        </ScrollView>
+    <ScrollView contentContainerStyle={playerViewStyles.content}>
+      <View style={playerViewStyles.heading}>
+        <Avatar name={name} size={72} />
+        <AppText variant="sectionLabel" color="highlight">
+          {t('playerView.youAre')}
+        </AppText>
+        <AppText role="heading" variant="title" isCentered>
+          {name}
+        </AppText>
       </View>
-      <BottomBar>
-        <HoldToLeaveButton />
-      </BottomBar>
-    </Screen>
+      {isEmpty && (
+        <AppText color="textSubtle" isCentered>
+          {t('playerView.empty')}
+        </AppText>
+      )}
+      {hasText(playerText) && <Markdown text={playerText} />}
+      {optionalFields.map(({fieldName, text}) => (
+        <PlayerSheetSection
+          key={fieldName}
+          label={t(`roles.fields.${fieldName}`)}
+          icon={FIELD_ICONS[fieldName]}
+          entries={[{id: fieldName, playerText: text}]}
+        />
+      ))}
+      <PlayerSheetSection
+        label={t('playerView.factions')}
+        icon={recordIcons.factions}
+        entries={factions}
+      />
+      <PlayerSheetSection
+        label={t('playerView.plotParts')}
+        icon={recordIcons.plotParts}
+        entries={plotParts}
+      />
+      <PlayerSheetSection
+        label={t('playerView.relationships')}
+        icon={recordIcons.relationships}
+        entries={relationships}
+      />
+    </ScrollView>
   );
 };
 

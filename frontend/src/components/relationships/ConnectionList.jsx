@@ -34,7 +34,11 @@ const ConnectionList = ({roles, relationships}) => {
       <ScreenList
         data={connections}
         keyExtractor={connection => connection.outgoing.id}
-        ListEmptyComponent={<NoMatches />}
+        ListEmptyComponent={
+          <NoMatches
+            onClearFilters={query === '' ? undefined : () => setQuery('')}
+          />
+        }
         renderItem={({item, index}) => (
           <GroupedRow
             isFirst={index === 0}

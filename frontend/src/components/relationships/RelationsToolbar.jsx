@@ -8,15 +8,15 @@ import IconButton from '../common/IconButton';
 /** The faction chips of a useFactionFilter result, and the graph/list switch. */
 const RelationsToolbar = ({factionFilter, isListView, onToggleView}) => {
   const {t} = useTranslation();
-  const {options, selectedIds, isSingleChoice, toggleOption} = factionFilter;
+  const {groups, selectedIds, isSingleChoice, toggleGroup} = factionFilter;
 
-  const renderOption = ({item: option}) => (
+  const renderGroup = ({item: {id, faction}}) => (
     <Chip
       role={isSingleChoice ? 'radio' : 'checkbox'}
-      label={option.name}
-      dotColor={option.colour}
-      isSelected={selectedIds.includes(option.id)}
-      onPress={() => toggleOption(option.id)}
+      label={faction?.name ?? t('factions.unassigned')}
+      dotColor={faction?.colour}
+      isSelected={selectedIds.includes(id)}
+      onPress={() => toggleGroup(id)}
     />
   );
 
@@ -24,8 +24,8 @@ const RelationsToolbar = ({factionFilter, isListView, onToggleView}) => {
     <View style={relationshipStyles.toolbar}>
       <FlatList
         horizontal
-        data={options}
-        renderItem={renderOption}
+        data={groups}
+        renderItem={renderGroup}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         style={layout.fill}

@@ -42,7 +42,10 @@ const DuplicateScenarioForm = ({scenario, onDuplicated}) => {
     }
     onDuplicated();
     showToast({message: t('scenarios.duplicate.done')});
-    navigation.push('ScenarioDetail', {scenarioId: copyId});
+    // The user may have closed the sheet and navigated on during the request.
+    if (navigation.isFocused()) {
+      navigation.push('ScenarioDetail', {scenarioId: copyId});
+    }
   };
 
   return (

@@ -10,7 +10,7 @@ const ImportSpreadsheetButton = ({importType, scenarioId}) => {
   return (
     <Button
       variant="secondary"
-      icon="table"
+      icon="file-import"
       label={t('roles.import')}
       isDisabled={isOffline}
       onPress={() =>

@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import useRoleList from '../../hooks/scenarios/useRoleList';
 import useRoleSelection from '../../hooks/scenarios/useRoleSelection';
 import useSheetState from '../../hooks/useSheetState';
 import layout from '../../styles/base/layout';
@@ -21,9 +20,8 @@ import ScenarioStatistics from './ScenarioStatistics';
 const PREMISE_PREVIEW_LENGTH = 110;
 
 /** The Roles tab of Scenario detail, under the cover, premise and statistics. */
-const ScenarioOverview = ({scenario, tabBar}) => {
+const ScenarioOverview = ({scenario, roleList, tabBar}) => {
   const {t} = useTranslation();
-  const roleList = useRoleList(scenario.id);
   const selection = useRoleSelection();
   const printSheet = useSheetState();
   const duplicateSheet = useSheetState();

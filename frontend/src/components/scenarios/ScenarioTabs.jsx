@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import useRoleList from '../../hooks/scenarios/useRoleList';
 import layout from '../../styles/base/layout';
 import Screen from '../common/screen/Screen';
 import ScreenHeader from '../common/screen/ScreenHeader';
@@ -17,6 +18,8 @@ const TABS = ['roles', 'plots', 'relations', 'schedule', 'library'];
 const ScenarioTabs = ({scenario, activeTab, focusedEntryId, onChangeTab}) => {
   const {t} = useTranslation();
   const scenarioId = scenario.id;
+  // Held here, so that the role filter survives a tab change.
+  const roleList = useRoleList(scenarioId);
   const tabBar = (
     <SegmentedControl
       options={TABS.map(tab => ({
@@ -29,7 +32,13 @@ const ScenarioTabs = ({scenario, activeTab, focusedEntryId, onChangeTab}) => {
   );
 
   if (activeTab === 'roles') {
-    return <ScenarioOverview scenario={scenario} tabBar={tabBar} />;
+    return (
+      <ScenarioOverview
+        scenario={scenario}
+        roleList={roleList}
+        tabBar={tabBar}
+      />
+    );
   }
   return (
     <Screen>

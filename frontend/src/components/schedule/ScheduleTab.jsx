@@ -20,7 +20,8 @@ const ScheduleTab = ({scenarioId, focusedEntryId}) => {
     scenarioId,
   );
   const gameClock = useGameClock(scenarioId);
-  const entrySheet = useItemSheet(useRecord('scheduleEntries', focusedEntryId));
+  const entrySheet = useItemSheet(focusedEntryId);
+  const sheetEntry = useRecord('scheduleEntries', entrySheet.item);
   const createEntry = () =>
     navigation.push('ScheduleEntryEditor', {scenarioId});
 
@@ -45,9 +46,9 @@ const ScheduleTab = ({scenarioId, focusedEntryId}) => {
           <FloatingButton label={t('schedule.new')} onPress={createEntry} />
         </>
       )}
-      {entrySheet.item && (
+      {sheetEntry && (
         <ScheduleEntrySheet
-          entry={entrySheet.item}
+          entry={sheetEntry}
           onSetClock={gameClock.setOffset}
           {...entrySheet.sheetProps}
         />

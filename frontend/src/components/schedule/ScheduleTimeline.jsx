@@ -48,7 +48,7 @@ const ScheduleTimeline = ({
           <ScheduleRow
             row={item}
             elapsedMinutes={elapsedMinutes}
-            onPress={() => onOpenEntry(item.entry)}
+            onPress={() => onOpenEntry(item.entry.id)}
           />
         )}
       />

@@ -1,5 +1,6 @@
 import findLast from 'lodash/findLast';
 import {useState} from 'react';
+import hasText from '../../utilities/hasText';
 import {getTargetId} from '../../utilities/relationships/connections';
 import useRecordForm from '../useRecordForm';
 import useRecordsByField from '../useRecordsByField';
@@ -46,6 +47,21 @@ const combineForms = forms => {
       : firstForm.save();
   };
 
+  const joinTexts = fieldName =>
+    forms
+      .map(form => form.getValues(fieldName))
+      .filter(hasText)
+      .join('\n\n');
+
+  // A conflict compares one field of one direction; copying takes both directions.
+  const getValues = fieldName =>
+    fieldName
+      ? promptingForm.getValues(fieldName)
+      : {
+          playerText: joinTexts('playerText'),
+          organizerNotes: joinTexts('organizerNotes'),
+        };
+
   return {
     ...promptingForm,
     formState: {isDirty: dirtyForms.length > 0},
@@ -54,6 +70,7 @@ const combineForms = forms => {
     isRestored: forms.some(form => form.isRestored),
     isSaving: forms.some(form => form.isSaving),
     discardChanges: () => forms.forEach(form => form.discardChanges()),
+    getValues,
     save,
   };
 };

@@ -1,9 +1,8 @@
 import sortBy from 'lodash/sortBy';
 import {useMemo} from 'react';
-import getRecordTitle from '../../utilities/getRecordTitle';
 import {buildRoleConnections} from '../../utilities/relationships/connections';
 import resolveConnections from '../../utilities/relationships/resolveConnections';
-import normalizeSearchText from '../../utilities/search/normalizeSearchText';
+import sortByRecordTitle from '../../utilities/sortByRecordTitle';
 import useRecordMap from '../useRecordMap';
 import useRecordsByField from '../useRecordsByField';
 
@@ -19,10 +18,11 @@ const useRoleConnections = roleId => {
       ...outgoing,
       ...incoming,
     ]);
-    return sortBy(resolveConnections(connections, {roles, libraryItems}), [
-      'isNpc',
-      ({target}) => normalizeSearchText(getRecordTitle(target)),
-    ]);
+    const sortedConnections = sortByRecordTitle(
+      resolveConnections(connections, {roles, libraryItems}),
+      ({target}) => target,
+    );
+    return sortBy(sortedConnections, 'isNpc');
   }, [roleId, outgoing, incoming, roles, libraryItems]);
 };
 

@@ -7,8 +7,8 @@ import CreateButton from '../../components/home/CreateButton';
 import HomeHeader from '../../components/home/HomeHeader';
 import HomeTabContent from '../../components/home/HomeTabContent';
 import SyncNotices from '../../components/home/SyncNotices';
+import useHomeTab from '../../hooks/home/useHomeTab';
 import useIndexedRecords from '../../hooks/search/useIndexedRecords';
-import usePreference from '../../hooks/usePreference';
 import useSheetState from '../../hooks/useSheetState';
 import layout from '../../styles/base/layout';
 import {recordIcons} from '../../styles/tokens/icons';
@@ -17,7 +17,7 @@ const TABS = ['campaigns', 'adventures', 'scenarios', 'libraryItems'];
 
 const HomeScreen = () => {
   const {t} = useTranslation();
-  const [activeTab, setActiveTab] = usePreference('homeTab', 'campaigns');
+  const [activeTab, setActiveTab] = useHomeTab();
   const draftSheet = useSheetState();
   // Builds the search index in the background, before the first search.
   useIndexedRecords();

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import RecordGuard from '../../components/common/screen/RecordGuard';
+import LockedScreen from '../../components/playerView/LockedScreen';
 import PlayerSheet from '../../components/playerView/PlayerSheet';
 import PlayerViewSetup from '../../components/playerView/PlayerViewSetup';
 import useRecordMaps from '../../hooks/useRecordMaps';
@@ -11,7 +12,11 @@ const PlayerViewScreen = ({route}) => {
   const [sheet, setSheet] = useState(null);
 
   if (sheet) {
-    return <PlayerSheet sheet={sheet} />;
+    return (
+      <LockedScreen>
+        <PlayerSheet sheet={sheet} />
+      </LockedScreen>
+    );
   }
   return (
     <RecordGuard entityType="roles" recordId={route.params.roleId}>

@@ -4,11 +4,12 @@ import RelationshipForm from '../../components/relationships/RelationshipForm';
 const RelationshipEditorScreen = ({route}) => {
   const {sourceId, targetId, isNpc} = route.params;
   return (
-    <RecordGuard entityType="roles" recordId={sourceId}>
+    <RecordGuard entityType="roles" recordId={sourceId} shouldStayMounted>
       {source => (
         <RecordGuard
           entityType={isNpc ? 'libraryItems' : 'roles'}
-          recordId={targetId}>
+          recordId={targetId}
+          shouldStayMounted>
           {target => (
             <RelationshipForm source={source} target={target} isNpc={isNpc} />
           )}

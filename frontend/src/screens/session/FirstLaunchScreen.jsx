@@ -26,14 +26,14 @@ const FirstLaunchScreen = ({navigation}) => {
     getDeviceLanguage(),
   );
   const [isStarting, setIsStarting] = useState(false);
-  const [errorCode, setErrorCode] = useState(null);
+  const [startError, setStartError] = useState(null);
 
   const handleStart = async () => {
     setIsStarting(true);
     try {
       await startSession(language);
     } catch (error) {
-      setErrorCode(error.code);
+      setStartError(error);
       setIsStarting(false);
     }
   };
@@ -56,18 +56,18 @@ const FirstLaunchScreen = ({navigation}) => {
               />
             ))}
           </RowGroup>
-          {errorCode && (
+          {startError && (
             <Notice
               icon="circle-exclamation"
               message={
-                errorCode === 'storage_full'
+                startError.code === 'storage_full'
                   ? t('errors.storage_full')
                   : t('session.connectOnce')
               }
             />
           )}
           <Button
-            label={errorCode ? t('common.retry') : t('session.start')}
+            label={startError ? t('common.retry') : t('session.start')}
             isLoading={isStarting}
             onPress={handleStart}
             style={styles.startButton}

@@ -2,10 +2,10 @@ import countBy from 'lodash/countBy';
 import orderBy from 'lodash/orderBy';
 import sortBy from 'lodash/sortBy';
 import {buildConnections} from '../relationships/connections';
+import {UNASSIGNED_GROUP_ID} from '../roles/roleGroups';
 
 /** Above this role count, the graph shows one faction at a time. */
 export const MAX_OVERVIEW_ROLE_COUNT = 150;
-export const UNASSIGNED_CLUSTER_ID = 'unassigned';
 
 /** Bounds the duration of one layout tick, whatever the size of a faction. */
 const MAX_NODE_COUNT = 250;
@@ -28,7 +28,7 @@ const buildNodes = (roles, relationships) => {
   const nodes = roles.map((role, index) => ({
     id: role.id,
     name: role.name,
-    clusterId: role.factionId ?? UNASSIGNED_CLUSTER_ID,
+    clusterId: role.factionId ?? UNASSIGNED_GROUP_ID,
     degree: degreeByIndex[index] ?? 0,
   }));
   return orderBy(nodes, ['degree', 'name', 'id'], ['desc']).slice(
