@@ -3,8 +3,8 @@ import {
   buildLibraryItem,
 } from '../__tests__/support/recordBuilders';
 import {expect, test} from './support/fixtures';
+import {getButton, pressButton, selectTab} from './support/pageActions';
 
-const getButton = (page, name) => page.getByRole('button', {name, exact: true});
 const getVisibleText = (page, text) =>
   page.getByText(text).filter({visible: true});
 
@@ -21,14 +21,14 @@ test('acceptance check 8: an NPC reopens from search offline, read only', async 
       }),
     ],
   });
-  await page.getByRole('tab', {name: 'Library'}).click();
-  await getButton(page, /Jörn Müller/).click();
-  await getButton(page, 'Back').click();
+  await selectTab(page, 'Library');
+  await pressButton(page, /Jörn Müller/);
+  await pressButton(page, 'Back');
 
   await app.goOffline();
-  await getButton(page, 'Search everything').click();
+  await pressButton(page, 'Search everything');
   await page.getByRole('searchbox', {name: 'Search everything'}).fill('muller');
-  await getButton(page, /Jörn Müller/).click();
+  await pressButton(page, /Jörn Müller/);
 
   await expect(page.getByRole('heading', {name: 'Jörn Müller'})).toBeVisible();
   await expect(
@@ -47,8 +47,8 @@ test('a new NPC that is linked to an adventure becomes tappable in its text', as
       buildAdventure({title: 'Low Water', summary: 'Take Mara’s ferry.'}),
     ],
   });
-  await page.getByRole('tab', {name: 'Library'}).click();
-  await getButton(page, 'New NPC').click();
+  await selectTab(page, 'Library');
+  await pressButton(page, 'New NPC');
   await page
     .getByRole('textbox', {name: 'Name', exact: true})
     .fill('Mara Voss');
@@ -56,13 +56,36 @@ test('a new NPC that is linked to an adventure becomes tappable in its text', as
     .getByRole('textbox', {name: 'Description'})
     .fill('Counts who **returns**.');
   await page.getByRole('textbox', {name: 'Also known as'}).fill('Mara');
-  await getButton(page, 'Link an adventure').click();
+  await pressButton(page, 'Link an adventure');
   await page.getByRole('checkbox', {name: 'Low Water'}).click();
-  await getButton(page, 'Add 1').click();
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Add 1');
+  await pressButton(page, 'Save');
 
-  await getButton(page, /^Low Water/).click();
+  await pressButton(page, /^Low Water/);
   await page.getByRole('link', {name: 'Mara’s'}).click();
 
   await expect(page.getByRole('dialog')).toContainText('Counts who returns.');
+});
+
+test('search finds the last word of a 50,000-character text after a save', async ({
+  page,
+  app,
+}) => {
+  const body = 'eel'.padStart(
+    50_000,
+    'The lake lies flat, and somewhere a bell tolls. \n\n',
+  );
+  await app.open({
+    libraryItems: [buildLibraryItem({type: 'npc', title: 'Mara Voss'})],
+  });
+  await selectTab(page, 'Library');
+  await pressButton(page, /Mara Voss/);
+  await pressButton(page, 'Edit');
+  await page.getByRole('textbox', {name: 'Description'}).fill(body);
+  await pressButton(page, 'Save');
+
+  await pressButton(page, 'Search everything');
+  await page.getByRole('searchbox').fill('eel');
+
+  await expect(getButton(page, /Mara Voss/)).toContainText('eel');
 });

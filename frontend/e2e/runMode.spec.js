@@ -1,15 +1,17 @@
 import example from '../src/examples/en.json';
 import {expect, test} from './support/fixtures';
+import openExampleAdventure from './support/openExampleAdventure';
+import {pressButton} from './support/pageActions';
 
 const SCROLL_DISTANCE = 200;
 const POSITION_STORE_DELAY_MS = 1000;
 
-const openAdventure = async page => {
-  await page.getByRole('button', {name: 'The Drowned Crown'}).click();
-  await page.getByRole('button', {name: /^Bells Under Greywater/}).click();
+const runExampleAdventure = async page => {
+  await openExampleAdventure(page, example);
+  await pressButton(page, 'Run');
 };
 
-const getMarkerTop = async page => {
+const getHeadingTop = async page => {
   const {y} = await page
     .getByRole('heading', {name: 'Talk on the jetty'})
     .boundingBox();
@@ -19,16 +21,15 @@ const getMarkerTop = async page => {
 /** Scrolls the first scene, and resolves to the new position of a heading in it. */
 const scrollScene = async page => {
   await page.getByRole('heading', {name: 'Talk on the jetty'}).hover();
-  const expectedTop = (await getMarkerTop(page)) - SCROLL_DISTANCE;
+  const expectedTop = (await getHeadingTop(page)) - SCROLL_DISTANCE;
   await page.mouse.wheel(0, SCROLL_DISTANCE);
-  await expect.poll(() => getMarkerTop(page)).toBe(expectedTop);
+  await expect.poll(() => getHeadingTop(page)).toBe(expectedTop);
   return expectedTop;
 };
 
 test.beforeEach(async ({page, app}) => {
   await app.open(example);
-  await openAdventure(page);
-  await page.getByRole('button', {name: 'Run', exact: true}).click();
+  await runExampleAdventure(page);
 });
 
 test('offline, a linked NPC is one tap from a running scene', async ({
@@ -37,7 +38,7 @@ test('offline, a linked NPC is one tap from a running scene', async ({
 }) => {
   await app.goOffline();
 
-  await page.getByRole('button', {name: 'Abbot Hale'}).click();
+  await pressButton(page, 'Abbot Hale');
 
   await expect(
     page.getByText('Drowned, and still keeping the hours.'),
@@ -52,14 +53,14 @@ test('offline, going back from a search returns to the same scroll position', as
   await expect(page.getByText('Offline — read only').last()).toBeVisible();
   const expectedTop = await scrollScene(page);
 
-  await page.getByRole('button', {name: 'Search everything'}).click();
+  await pressButton(page, 'Search everything');
   await page.getByRole('searchbox').fill('countess venn');
-  await page.getByRole('button', {name: /^Countess Venn/}).click();
+  await pressButton(page, /^Countess Venn/);
   await expect(page.getByText('never finishes a threat').last()).toBeVisible();
-  await page.getByRole('button', {name: 'Back', exact: true}).click();
-  await page.getByRole('button', {name: 'Back', exact: true}).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
 
-  await expect.poll(() => getMarkerTop(page)).toBe(expectedTop);
+  await expect.poll(() => getHeadingTop(page)).toBe(expectedTop);
 });
 
 test('the scroll position survives a restart', async ({page, app}) => {
@@ -67,10 +68,9 @@ test('the scroll position survives a restart', async ({page, app}) => {
   await page.waitForTimeout(POSITION_STORE_DELAY_MS);
 
   await app.restart();
-  await openAdventure(page);
-  await page.getByRole('button', {name: 'Run', exact: true}).click();
+  await runExampleAdventure(page);
 
-  await expect.poll(() => getMarkerTop(page)).toBe(expectedTop);
+  await expect.poll(() => getHeadingTop(page)).toBe(expectedTop);
 });
 
 test('a swipe to the left shows the next scene', async ({page}) => {

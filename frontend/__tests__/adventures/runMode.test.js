@@ -1,11 +1,12 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
+import times from 'lodash/times';
 import {
   buildAdventure,
   buildLibraryItem,
   buildLink,
 } from '../support/recordBuilders';
 import renderApp from '../support/renderApp';
-import {pressButton} from '../support/userActions';
+import {enterText, pressButton} from '../support/userActions';
 
 const adventure = buildAdventure({
   scenes: [
@@ -32,6 +33,12 @@ const getRunRoute = sceneIndex => ({
 const renderRunMode = (sceneIndex = 0) =>
   renderApp({records, routes: [getRunRoute(sceneIndex)]});
 
+const openSearchResult = async query => {
+  await pressButton('Search everything');
+  await enterText('Search everything', query);
+  await pressButton(new RegExp(query));
+};
+
 describe('scene navigation', () => {
   it('opens the scene that was tapped on the detail screen', async () => {
     await renderApp({records, routes: [DETAIL_ROUTE]});
@@ -46,10 +53,11 @@ describe('scene navigation', () => {
 
     await pressButton('Scenes');
     await pressButton(/Scene 3/);
+    await waitFor(() =>
+      expect(screen.queryByText('Edit scene')).not.toBeOnTheScreen(),
+    );
 
-    expect(
-      await screen.findByText('This scene has no text yet.'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('This scene has no text yet.')).toBeOnTheScreen();
   });
 
   it.each([
@@ -82,6 +90,27 @@ describe('stored position', () => {
     expect(screen.getByText('Scene 2 of 3')).toBeOnTheScreen();
   });
 
+  it('is unchanged by a search result in another scene', async () => {
+    const {restartApp} = await renderRunMode(1);
+
+    await openSearchResult('silver');
+    await restartApp({routes: [DETAIL_ROUTE]});
+    await pressButton('Resume');
+
+    expect(screen.getByText('Scene 2 of 3')).toBeOnTheScreen();
+  });
+
+  it('follows a scene change that starts from a search result', async () => {
+    const {restartApp} = await renderRunMode();
+
+    await openSearchResult('barred');
+    await pressButton('Next scene');
+    await restartApp({routes: [DETAIL_ROUTE]});
+    await pressButton('Resume');
+
+    expect(screen.getByText('Scene 3 of 3')).toBeOnTheScreen();
+  });
+
   it('is unchanged by a second run mode screen that was closed again', async () => {
     await renderApp({
       records,
@@ -96,7 +125,7 @@ describe('stored position', () => {
   });
 });
 
-describe('at the table', () => {
+describe('a running scene', () => {
   afterEach(() => jest.spyOn(Math, 'random').mockRestore());
 
   it('keeps the display awake until it is closed', async () => {
@@ -115,6 +144,23 @@ describe('at the table', () => {
     await pressButton('Mara Voss');
 
     expect(await screen.findByText('Counts who returns.')).toBeOnTheScreen();
+  });
+
+  it('mounts only the first chips of 200 linked items', async () => {
+    const libraryItems = times(200, index =>
+      buildLibraryItem({title: `Guard ${index + 1}`}),
+    );
+    const links = libraryItems.map(({id}) =>
+      buildLink({itemId: id, targetId: adventure.id}),
+    );
+
+    await renderApp({
+      records: {...records, libraryItems, links},
+      routes: [getRunRoute(0)],
+    });
+
+    expect(screen.getByText('Guard 1')).toBeOnTheScreen();
+    expect(screen.queryByText('Guard 200')).not.toBeOnTheScreen();
   });
 
   it('rolls a notation in the scene text', async () => {

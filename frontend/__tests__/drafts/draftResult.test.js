@@ -179,6 +179,18 @@ describe('an unsaved draft', () => {
     );
   });
 
+  it.each([
+    ['Try again', 'Start a new draft?'],
+    ['Discard', 'Discard this draft and your changes?'],
+  ])('asks before "%s" once it is edited', async (buttonName, question) => {
+    await generateInAdventure('NPC');
+    await enterText('Name', 'Osric');
+
+    await pressButton(buttonName);
+
+    expect(await screen.findByText(question)).toBeOnTheScreen();
+  });
+
   it('is removed by Discard', async () => {
     const {server} = await generateInAdventure('NPC');
 

@@ -1,8 +1,9 @@
-import {render, screen, userEvent} from '@testing-library/react-native';
+import {render, screen} from '@testing-library/react-native';
 import times from 'lodash/times';
 import Markdown from '../../src/components/markdown/Markdown';
 import ThemeContext from '../../src/context/ThemeContext';
 import '../../src/i18n';
+import {pressButton} from '../support/userActions';
 
 const renderMarkdown = (text, props) =>
   render(
@@ -60,10 +61,15 @@ describe('Markdown', () => {
   it('passes the text of a read-aloud box to onExpandQuote', async () => {
     const onExpandQuote = jest.fn();
     renderMarkdown('Fog.\n\n> A bell\n> tolls.', {onExpandQuote});
-    await userEvent.press(
-      screen.getByRole('button', {name: 'Read aloud in large type'}),
-    );
+    await pressButton('Read aloud in large type');
     expect(onExpandQuote).toHaveBeenCalledWith('A bell\ntolls.');
+  });
+
+  it('ends a read-aloud box at the first line without a quote marker', async () => {
+    const onExpandQuote = jest.fn();
+    renderMarkdown('> A bell tolls.\nMara rang it.', {onExpandQuote});
+    await pressButton('Read aloud in large type');
+    expect(onExpandQuote).toHaveBeenCalledWith('A bell tolls.');
   });
 
   it('shows text that is nested 5,000 levels deep', () => {

@@ -1,5 +1,4 @@
 import keyBy from 'lodash/keyBy';
-import filterRecords from '../../src/utilities/search/filterRecords';
 import parseSearchQuery from '../../src/utilities/search/parseSearchQuery';
 import {SEARCHABLE_ENTITY_TYPES} from '../../src/utilities/search/searchDocuments';
 import {indexRecords} from '../../src/utilities/search/searchIndex';
@@ -135,15 +134,5 @@ describe('indexRecords', () => {
     });
     const results = [1, 2].map(() => indexRecords(recordMaps, 0));
     expect(results).toEqual([false, true]);
-  });
-});
-
-describe('filterRecords', () => {
-  it('keeps the matching records in their original order', () => {
-    const roles = [{name: 'Zora Müller'}, {name: 'Edda'}, {name: 'Muller'}];
-    expect(filterRecords('roles', roles, 'muller')).toEqual([
-      {name: 'Zora Müller'},
-      {name: 'Muller'},
-    ]);
   });
 });

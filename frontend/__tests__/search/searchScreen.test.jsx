@@ -116,7 +116,10 @@ describe('search before typing', () => {
 
   it('keeps a pin after a restart', async () => {
     const {restartApp} = await renderNpcDetail();
+    await pressButton('More actions');
     await pressButton('Pin');
+    await pressButton('Search everything');
+    await screen.findByText('Pinned');
     await restartApp({routes: [{name: 'Search'}]});
     expect(getHeadings()).toEqual(['Pinned']);
   });

@@ -2,16 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import useCurrentScene from '../../hooks/adventures/useCurrentScene';
 import useTrackRecent from '../../hooks/search/useTrackRecent';
-import useSheetState from '../../hooks/useSheetState';
 import styles from '../../styles/screens/adventureDetail';
 import Button from '../common/Button';
 import CoverScreen from '../common/covers/CoverScreen';
 import BottomBar from '../common/screen/BottomBar';
 import ScreenList from '../common/screen/ScreenList';
 import DraftButton from '../drafts/DraftButton';
-import DraftSheet from '../drafts/DraftSheet';
 import AutoLinkProvider from '../markdown/AutoLinkProvider';
-import PrintSheet from '../print/PrintSheet';
 import AdventureActions from './AdventureActions';
 import AdventureOverview from './AdventureOverview';
 import NoScenes from './NoScenes';
@@ -22,9 +19,7 @@ const getSceneKey = (scene, index) => String(index);
 const AdventureDetail = ({adventure}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const [currentSceneIndex] = useCurrentScene(adventure);
-  const draftSheet = useSheetState();
-  const printSheet = useSheetState();
+  const {currentSceneIndex} = useCurrentScene(adventure);
   useTrackRecent('adventures', adventure.id);
 
   const {scenes} = adventure;
@@ -35,12 +30,7 @@ const AdventureDetail = ({adventure}) => {
   return (
     <CoverScreen
       title={adventure.title}
-      actions={
-        <AdventureActions
-          adventure={adventure}
-          onPrint={printSheet.openSheet}
-        />
-      }>
+      actions={<AdventureActions adventure={adventure} />}>
       <AutoLinkProvider targetId={adventure.id}>
         <ScreenList
           data={scenes}
@@ -58,7 +48,7 @@ const AdventureDetail = ({adventure}) => {
         />
       </AutoLinkProvider>
       <BottomBar>
-        <DraftButton onPress={draftSheet.openSheet} />
+        <DraftButton entityType="adventures" record={adventure} />
         <Button
           icon="play"
           label={isStarted ? t('adventures.resume') : t('adventures.run')}
@@ -67,15 +57,6 @@ const AdventureDetail = ({adventure}) => {
           style={styles.runButton}
         />
       </BottomBar>
-      <DraftSheet
-        source={{entityType: 'adventures', record: adventure}}
-        {...draftSheet.sheetProps}
-      />
-      <PrintSheet
-        entityType="adventures"
-        record={adventure}
-        {...printSheet.sheetProps}
-      />
     </CoverScreen>
   );
 };

@@ -6,9 +6,15 @@ import SceneEditor from '../adventures/SceneEditor';
 import TextField from '../common/forms/TextField';
 import DraftResultSheet from './DraftResultSheet';
 
-const AdventureDraftSheet = ({draft, source, onFinished, ...sheetProps}) => {
+const AdventureDraftSheet = ({
+  draft,
+  source,
+  onTryAgain,
+  onFinished,
+  ...sheetProps
+}) => {
   const {t} = useTranslation();
-  const draftResult = useDraftResult({draft, source, onFinished});
+  const draftResult = useDraftResult({draft, source, onTryAgain, onFinished});
   const sceneArray = useSceneArray(draftResult.form);
   const {control} = draftResult.form;
 

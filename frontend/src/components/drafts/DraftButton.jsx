@@ -1,20 +1,29 @@
 import {useTranslation} from 'react-i18next';
+import useSheetState from '../../hooks/useSheetState';
 import layout from '../../styles/base/layout';
 import Button from '../common/Button';
+import DraftSheet from './DraftSheet';
 
-/** Opens a DraftSheet from a BottomBar, offline too, to show a waiting draft. */
-const DraftButton = ({onPress}) => {
+/**
+ * A BottomBar button with the DraftSheet of `record`. It stays enabled offline,
+ * where an unsaved draft can still be read.
+ */
+const DraftButton = ({entityType, record}) => {
   const {t} = useTranslation();
+  const {openSheet, sheetProps} = useSheetState();
 
   return (
-    <Button
-      variant="secondary"
-      icon="wand-magic-sparkles"
-      iconColor="highlight"
-      label={t('common.aiDraft')}
-      onPress={onPress}
-      style={layout.grow}
-    />
+    <>
+      <Button
+        variant="secondary"
+        icon="wand-magic-sparkles"
+        iconColor="highlight"
+        label={t('common.aiDraft')}
+        onPress={openSheet}
+        style={layout.grow}
+      />
+      <DraftSheet source={{entityType, record}} {...sheetProps} />
+    </>
   );
 };
 

@@ -9,7 +9,7 @@ import Sheet from '../common/sheets/Sheet';
 import DraftNotice from './DraftNotice';
 
 /** The sheet around the fields (`children`) of a useDraftResult result. */
-const DraftResultSheet = ({draftResult, onTryAgain, ...sheetProps}) => {
+const DraftResultSheet = ({draftResult, ...sheetProps}) => {
   const {t} = useTranslation();
   const isOffline = useIsOffline();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
@@ -57,7 +57,7 @@ const DraftResultSheet = ({draftResult, onTryAgain, ...sheetProps}) => {
           icon="arrows-rotate"
           label={t('drafts.tryAgain')}
           isDisabled={isSaving}
-          onPress={onTryAgain}
+          onPress={draftResult.requestNewDraft}
         />
       }
       footer={footer}

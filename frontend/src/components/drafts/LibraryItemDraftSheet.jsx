@@ -7,9 +7,15 @@ import Notice from '../common/Notice';
 import ItemTagsField from '../library/ItemTagsField';
 import DraftResultSheet from './DraftResultSheet';
 
-const LibraryItemDraftSheet = ({draft, source, onFinished, ...sheetProps}) => {
+const LibraryItemDraftSheet = ({
+  draft,
+  source,
+  onTryAgain,
+  onFinished,
+  ...sheetProps
+}) => {
   const {t} = useTranslation();
-  const draftResult = useDraftResult({draft, source, onFinished});
+  const draftResult = useDraftResult({draft, source, onTryAgain, onFinished});
   const {control} = draftResult.form;
 
   return (
@@ -24,20 +30,20 @@ const LibraryItemDraftSheet = ({draft, source, onFinished, ...sheetProps}) => {
       <TextField
         control={control}
         name="title"
-        label={t('drafts.fields.name')}
+        label={t('library.editor.name')}
         maxLength={MAX_TITLE_LENGTH}
         isRequired
       />
       <TextField
         control={control}
         name="body"
-        label={t('drafts.fields.description')}
+        label={t('library.editor.description')}
         multiline
       />
       <ItemTagsField
         control={control}
         name="tags"
-        label={t('drafts.fields.tags')}
+        label={t('library.editor.tags')}
       />
     </DraftResultSheet>
   );

@@ -4,10 +4,10 @@ import useLinkTargets from '../../hooks/library/useLinkTargets';
 import useOpenRecord from '../../hooks/useOpenRecord';
 import layout from '../../styles/base/layout';
 import {TARGET_ENTITY_TYPES} from '../../utilities/library/itemTypes';
+import ExpandableRowGroup from '../common/ExpandableRowGroup';
 import ListRow from '../common/ListRow';
 import RecordIcon from '../common/RecordIcon';
 import SectionHeader from '../common/SectionHeader';
-import ExpandableRowGroup from '../common/ExpandableRowGroup';
 
 /** The adventures and scenarios that an item is linked to. */
 const AppearsInSection = ({itemId}) => {

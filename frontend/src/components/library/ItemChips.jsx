@@ -5,17 +5,16 @@ import layout from '../../styles/base/layout';
 import {recordIcons} from '../../styles/tokens/icons';
 import Chip from '../common/Chip';
 
-const COLLAPSED_ITEM_COUNT = 4;
+const INITIAL_CHIP_COUNT = 5;
+const CHIP_COUNT_STEP = 40;
 
-/** Wrapping chips for `items`; a long list starts collapsed. */
+/** Wrapping chips for the first of `items`. If there are more, the last chip shows them. */
 const ItemChips = ({items, getChipProps}) => {
   const {t} = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const hiddenCount = items.length - COLLAPSED_ITEM_COUNT;
-  const isCollapsed = !isExpanded && hiddenCount > 1;
-  const visibleItems = isCollapsed
-    ? items.slice(0, COLLAPSED_ITEM_COUNT)
-    : items;
+  const [chipCount, setChipCount] = useState(INITIAL_CHIP_COUNT);
+  const visibleItems =
+    items.length > chipCount ? items.slice(0, chipCount - 1) : items;
+  const hiddenCount = items.length - visibleItems.length;
 
   return (
     <View style={layout.wrapRow}>
@@ -27,11 +26,11 @@ const ItemChips = ({items, getChipProps}) => {
           {...getChipProps(item)}
         />
       ))}
-      {isCollapsed && (
+      {hiddenCount > 0 && (
         <Chip
           label={t('common.moreOptions', {hiddenCount})}
           trailingIcon="chevron-down"
-          onPress={() => setIsExpanded(true)}
+          onPress={() => setChipCount(chipCount + CHIP_COUNT_STEP)}
         />
       )}
     </View>

@@ -2,25 +2,26 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import useTrackRecent from '../../hooks/search/useTrackRecent';
 import useDeleteAction from '../../hooks/useDeleteAction';
+import usePinAction from '../../hooks/usePinAction';
 import useSheetState from '../../hooks/useSheetState';
 import Card from '../common/Card';
+import BottomBar from '../common/screen/BottomBar';
 import DetailActions from '../common/screen/DetailActions';
-import Screen from '../common/screen/Screen';
-import ScreenHeader from '../common/screen/ScreenHeader';
+import DetailScreen from '../common/screen/DetailScreen';
 import ScreenScrollView from '../common/screen/ScreenScrollView';
 import AutoLinkProvider from '../markdown/AutoLinkProvider';
 import PrintSheet from '../print/PrintSheet';
-import PinButton from '../search/PinButton';
 import AppearsInSection from './AppearsInSection';
-import ItemActionBar from './ItemActionBar';
 import ItemBody from './ItemBody';
 import ItemHeading from './ItemHeading';
+import ItemMainButton from './ItemMainButton';
 import NpcRelationshipsSection from './NpcRelationshipsSection';
 
 const LibraryItemDetail = ({item}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const printSheet = useSheetState();
+  const pinAction = usePinAction('libraryItems', item.id);
   const deleteAction = useDeleteAction('libraryItems', item);
   useTrackRecent('libraryItems', item.id);
 
@@ -31,15 +32,15 @@ const LibraryItemDetail = ({item}) => {
   };
 
   return (
-    <Screen>
-      <ScreenHeader>
-        <PinButton entityType="libraryItems" recordId={item.id} />
+    <DetailScreen
+      title={item.title}
+      actions={
         <DetailActions
           onEdit={() => navigation.push('LibraryItemEditor', {itemId: item.id})}
           menuTitle={item.title}
-          menuActions={[printAction, deleteAction]}
+          menuActions={[pinAction, printAction, deleteAction]}
         />
-      </ScreenHeader>
+      }>
       <ScreenScrollView>
         <ItemHeading item={item} />
         <AutoLinkProvider>
@@ -50,13 +51,15 @@ const LibraryItemDetail = ({item}) => {
         <AppearsInSection itemId={item.id} />
         <NpcRelationshipsSection npcId={item.id} />
       </ScreenScrollView>
-      <ItemActionBar item={item} />
+      <BottomBar>
+        <ItemMainButton item={item} />
+      </BottomBar>
       <PrintSheet
         entityType="libraryItems"
         record={item}
         {...printSheet.sheetProps}
       />
-    </Screen>
+    </DetailScreen>
   );
 };
 

@@ -18,7 +18,7 @@ const LinkTargetsField = ({control, itemId, targetType}) => {
   const entityType = TARGET_ENTITY_TYPES[targetType];
   const allTargets = useRecordList(entityType);
   const linkedTargets = useLinkTargets(itemId, targetType, field.value);
-  const picker = useSheetState();
+  const pickerSheet = useSheetState();
   const addLabel = t(`library.editor.linkTo.${targetType}`);
 
   const setLinked = (targetIds, isLinked) =>
@@ -41,7 +41,7 @@ const LinkTargetsField = ({control, itemId, targetType}) => {
             onPress={() => setLinked([id], false)}
           />
         ))}
-        <Chip icon="plus" label={addLabel} onPress={picker.openSheet} />
+        <Chip icon="plus" label={addLabel} onPress={pickerSheet.openSheet} />
       </View>
       <RecordPickerSheet
         allowMultiple
@@ -50,7 +50,7 @@ const LinkTargetsField = ({control, itemId, targetType}) => {
         records={differenceBy(allTargets, linkedTargets, 'id')}
         emptyMessage={t('library.editor.noTargets')}
         onPick={targetIds => setLinked(targetIds, true)}
-        {...picker.sheetProps}
+        {...pickerSheet.sheetProps}
       />
     </Field>
   );

@@ -24,8 +24,8 @@ const LinkedItemsSection = ({targetType, targetId}) => {
   const items = useLinkedItems(targetId);
   const {linkItems, unlinkItem, isDisabled} = useLinkActions(linkTarget);
   const openPreview = useRecordPreview();
-  const picker = useSheetState();
-  const showAddLinkMenu = useAddLinkMenu(linkTarget, picker.openSheet);
+  const pickerSheet = useSheetState();
+  const showAddLinkMenu = useAddLinkMenu(linkTarget, pickerSheet.openSheet);
   const [isUnlinking, setIsUnlinking] = useState(false);
 
   const getChipProps = item =>
@@ -84,7 +84,7 @@ const LinkedItemsSection = ({targetType, targetId}) => {
       <ItemPickerSheet
         targetId={targetId}
         onPick={linkItems}
-        {...picker.sheetProps}
+        {...pickerSheet.sheetProps}
       />
     </View>
   );

@@ -6,10 +6,10 @@ import useRecordsByField from '../../hooks/useRecordsByField';
 import layout from '../../styles/base/layout';
 import getTextPreview from '../../utilities/markdown/getTextPreview';
 import sortByRecordTitle from '../../utilities/sortByRecordTitle';
+import ExpandableRowGroup from '../common/ExpandableRowGroup';
 import ListRow from '../common/ListRow';
 import RoleAvatar from '../common/RoleAvatar';
 import SectionHeader from '../common/SectionHeader';
-import ExpandableRowGroup from '../common/ExpandableRowGroup';
 
 /** The roles that have a relationship to an NPC. */
 const NpcRelationshipsSection = ({npcId}) => {

@@ -18,8 +18,8 @@ const ScenarioLibraryTab = ({scenarioId}) => {
   const linkTarget = {targetType: 'scenario', targetId: scenarioId};
   const items = useLinkedItems(scenarioId);
   const {linkItems, unlinkItem, isDisabled} = useLinkActions(linkTarget);
-  const picker = useSheetState();
-  const showAddLinkMenu = useAddLinkMenu(linkTarget, picker.openSheet);
+  const pickerSheet = useSheetState();
+  const showAddLinkMenu = useAddLinkMenu(linkTarget, pickerSheet.openSheet);
 
   const renderUnlinkButton = item => (
     <IconButton
@@ -65,7 +65,7 @@ const ScenarioLibraryTab = ({scenarioId}) => {
       <ItemPickerSheet
         targetId={scenarioId}
         onPick={linkItems}
-        {...picker.sheetProps}
+        {...pickerSheet.sheetProps}
       />
     </>
   );

@@ -5,9 +5,9 @@ import useSheetState from '../../hooks/useSheetState';
 import RecordPreviewSheet from './RecordPreviewSheet';
 
 /**
- * Makes the Markdown below it interactive. `targetId` is the adventure or
- * scenario whose linked items and roles get automatic links; `excludedId` is
- * the record on screen, which does not link to itself.
+ * Makes dice notation and web links in the Markdown below it tappable. With a
+ * `targetId`, the linked items and roles of that adventure or scenario get
+ * automatic links, except for `excludedId`, the record on screen.
  */
 const AutoLinkProvider = ({targetId, excludedId, children}) => {
   const linkIndex = useLinkIndex(targetId);

@@ -1,15 +1,14 @@
-import {View} from 'react-native';
+import {FlatList} from 'react-native';
 import useLinkedItems from '../../hooks/library/useLinkedItems';
 import useRecordPreview from '../../hooks/useRecordPreview';
 import useStyles from '../../hooks/useStyles';
-import runModeStyles from '../../styles/components/runMode';
+import chipStyles from '../../styles/components/chips';
 import {recordIcons} from '../../styles/tokens/icons';
 import Chip from '../common/Chip';
-import ChipRow from '../common/ChipRow';
 
 /** The adventure's linked items, each one tap from its preview. */
 const LinkedItemBar = ({adventureId}) => {
-  const styles = useStyles(runModeStyles);
+  const styles = useStyles(chipStyles);
   const items = useLinkedItems(adventureId);
   const openPreview = useRecordPreview();
 
@@ -17,18 +16,21 @@ const LinkedItemBar = ({adventureId}) => {
     return null;
   }
   return (
-    <View style={styles.linkedItems}>
-      <ChipRow>
-        {items.map(item => (
-          <Chip
-            key={item.id}
-            icon={recordIcons[item.type]}
-            label={item.title}
-            onPress={() => openPreview('libraryItems', item.id)}
-          />
-        ))}
-      </ChipRow>
-    </View>
+    <FlatList
+      horizontal
+      data={items}
+      windowSize={5}
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollRow}
+      contentContainerStyle={styles.scrollRowContent}
+      renderItem={({item}) => (
+        <Chip
+          icon={recordIcons[item.type]}
+          label={item.title}
+          onPress={() => openPreview('libraryItems', item.id)}
+        />
+      )}
+    />
   );
 };
 

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import useIsOffline from '../../hooks/useIsOffline';
@@ -9,11 +10,11 @@ const SceneListSheet = ({
   adventure,
   sceneIndex,
   onSelectScene,
-  onEditScene,
   isVisible,
   onClose,
 }) => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const isOffline = useIsOffline();
 
   const selectScene = index => {
@@ -23,7 +24,7 @@ const SceneListSheet = ({
 
   const editScene = () => {
     onClose();
-    onEditScene();
+    navigation.push('AdventureEditor', {adventureId: adventure.id, sceneIndex});
   };
 
   return (

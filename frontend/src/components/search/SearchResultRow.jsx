@@ -49,7 +49,11 @@ const SearchResultRow = ({entityType, record, terms}) => {
   const openResult = () => {
     Keyboard.dismiss();
     if (fieldName === 'scenes') {
-      navigation.push('RunMode', {adventureId: record.id, sceneIndex});
+      navigation.push('RunMode', {
+        adventureId: record.id,
+        sceneIndex,
+        isSearchResult: true,
+      });
     } else {
       openRecord(entityType, record);
     }

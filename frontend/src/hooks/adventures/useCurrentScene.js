@@ -1,13 +1,16 @@
 import usePreference from '../usePreference';
 
-/** Like useState, for the index of the scene at which `adventure` resumes. */
+/** The device-local index of the scene at which `adventure` resumes. */
 const useCurrentScene = adventure => {
-  const [sceneIndex, setSceneIndex] = usePreference(
+  const [storedIndex, setCurrentSceneIndex] = usePreference(
     `currentScene:${adventure.id}`,
     0,
   );
 
-  return [Math.min(sceneIndex, adventure.scenes.length - 1), setSceneIndex];
+  return {
+    currentSceneIndex: Math.min(storedIndex, adventure.scenes.length - 1),
+    setCurrentSceneIndex,
+  };
 };
 
 export default useCurrentScene;

@@ -1,28 +1,30 @@
-import {useFocusEffect} from '@react-navigation/native';
-import clamp from 'lodash/clamp';
-import {useCallback, useState} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
 import useCurrentScene from './useCurrentScene';
 
 /**
  * Like useState, for the index of the scene that one run mode screen shows.
  *
- * A search result can open a second screen for the same adventure. Each keeps
- * its own index, and the focused one stores it for the next start.
+ * The focused screen stores its index as the adventure's current scene. A screen
+ * that a search result opened does so only after the user selects another scene.
  */
-const useRunningScene = (adventure, initialIndex) => {
-  const [storedIndex, storeIndex] = useCurrentScene(adventure);
-  const [requestedIndex, setRequestedIndex] = useState(
-    initialIndex ?? storedIndex,
+const useRunningScene = (adventure, {initialSceneIndex, isSearchResult}) => {
+  const isFocused = useIsFocused();
+  const {setCurrentSceneIndex} = useCurrentScene(adventure);
+  const [selectedIndex, selectScene] = useState(null);
+  const sceneIndex = Math.min(
+    selectedIndex ?? initialSceneIndex,
+    adventure.scenes.length - 1,
   );
-  const sceneIndex = clamp(requestedIndex, 0, adventure.scenes.length - 1);
+  const isRunning = !isSearchResult || selectedIndex !== null;
 
-  useFocusEffect(
-    useCallback(() => {
-      storeIndex(sceneIndex);
-    }, [sceneIndex, storeIndex]),
-  );
+  useEffect(() => {
+    if (isFocused && isRunning) {
+      setCurrentSceneIndex(sceneIndex);
+    }
+  }, [isFocused, isRunning, sceneIndex, setCurrentSceneIndex]);
 
-  return [sceneIndex, setRequestedIndex];
+  return [sceneIndex, selectScene];
 };
 
 export default useRunningScene;

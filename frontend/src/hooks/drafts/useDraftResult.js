@@ -18,7 +18,7 @@ import useOpenRecord from '../useOpenRecord';
  * The form that edits a generated `draft`. `onFinished` runs once the draft is
  * saved or discarded; after a failed save the draft stays as it was.
  */
-const useDraftResult = ({draft, source, onFinished}) => {
+const useDraftResult = ({draft, source, onTryAgain, onFinished}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const openRecord = useOpenRecord();
@@ -92,6 +92,19 @@ const useDraftResult = ({draft, source, onFinished}) => {
     }
   };
 
+  const confirmNewDraft = () =>
+    requestConfirmation({
+      title: t('drafts.tryAgainQuestion'),
+      message: t('drafts.tryAgainMessage'),
+      confirmLabel: t('drafts.tryAgainConfirm'),
+    });
+
+  const requestNewDraft = async () => {
+    if (!isDirty || (await confirmNewDraft())) {
+      onTryAgain();
+    }
+  };
+
   return {
     form,
     errorMessage,
@@ -102,6 +115,7 @@ const useDraftResult = ({draft, source, onFinished}) => {
     ),
     replaceFields: createSubmitHandler(confirmAndReplace),
     discardDraft,
+    requestNewDraft,
   };
 };
 

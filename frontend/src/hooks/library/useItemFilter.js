@@ -33,7 +33,7 @@ const useItemFilter = items => {
     [items],
   );
 
-  // The order comes from all items, so that chips do not trade positions.
+  // The order comes from all items, so that it is stable while the filter changes.
   const allTags = useMemo(() => getTagsByFrequency(items), [items]);
   const offeredTags = useMemo(() => {
     const matchingTags = getTagsByFrequency(matchingItems).slice(

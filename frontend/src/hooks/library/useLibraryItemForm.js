@@ -31,6 +31,7 @@ const useLibraryItemForm = ({itemId, type = 'npc', linkTarget}) => {
       body: '',
       tags: [],
       aliases: [],
+      // Part of the key under which the unsaved values of a new item are stored.
       linkTargetId: linkTarget?.targetId ?? null,
       linkChanges: {
         adventure: {},

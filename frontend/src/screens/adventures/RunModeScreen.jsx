@@ -6,11 +6,15 @@ import ScreenScrollView from '../../components/common/screen/ScreenScrollView';
 import RunMode from '../../components/runMode/RunMode';
 
 const RunModeScreen = ({route}) => {
-  const {adventureId, sceneIndex} = route.params;
+  const {adventureId, sceneIndex, isSearchResult} = route.params;
 
   const renderAdventure = adventure =>
     adventure.scenes.length > 0 ? (
-      <RunMode adventure={adventure} initialSceneIndex={sceneIndex} />
+      <RunMode
+        adventure={adventure}
+        initialSceneIndex={sceneIndex}
+        isSearchResult={isSearchResult}
+      />
     ) : (
       <Screen>
         <ScreenHeader isModal title={adventure.title} />

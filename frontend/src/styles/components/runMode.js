@@ -1,5 +1,5 @@
 import createThemedStyles from '../createThemedStyles';
-import {radius, sizes, spacing} from '../tokens/spacing';
+import {radius, spacing} from '../tokens/spacing';
 
 export default createThemedStyles(colors => ({
   progress: {flexDirection: 'row', gap: spacing.xs},
@@ -11,8 +11,4 @@ export default createThemedStyles(colors => ({
   },
   reachedSegment: {backgroundColor: colors.primary},
   swipeArea: {flex: 1, overflow: 'hidden'},
-  linkedItems: {
-    paddingHorizontal: sizes.screenMargin,
-    paddingVertical: spacing.sm,
-  },
 }));

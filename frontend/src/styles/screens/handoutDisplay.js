@@ -4,7 +4,7 @@ import {radius, sizes, spacing} from '../tokens/spacing';
 export const HANDOUT_FONT_SIZE = 18;
 
 export default createThemedStyles(colors => ({
-  content: {flexGrow: 1, paddingHorizontal: sizes.screenMargin},
+  content: {flexGrow: 1, padding: sizes.screenMargin},
   page: {
     flexGrow: 1,
     gap: spacing.lg,

@@ -7,7 +7,7 @@ import {
 } from '../limits';
 import getTextPreview from '../markdown/getTextPreview';
 
-const LEADING_QUOTE = /^(?:>.*\n)+/;
+const LEADING_QUOTE_PATTERN = /^(?:>.*\n)+/;
 
 /** Returns the title of the scene at `index`, or "Scene 3" if it has none. */
 export const getSceneTitle = (t, scene, index) =>
@@ -15,7 +15,8 @@ export const getSceneTitle = (t, scene, index) =>
 
 /** Previews what happens in `scene`, which starts after an opening quote. */
 export const getScenePreview = ({body}) =>
-  getTextPreview(body.replace(LEADING_QUOTE, '')) || getTextPreview(body);
+  getTextPreview(body.replace(LEADING_QUOTE_PATTERN, '')) ||
+  getTextPreview(body);
 
 /** Returns the index of the first scene with a field over its limit, or -1. */
 export const findOversizedSceneIndex = scenes =>

@@ -1,7 +1,7 @@
 import {DICE_NOTATION_SOURCE} from './diceGrammar';
 
 const WORD_CHARACTER = '[\\p{L}\\p{N}]';
-const WHOLE_WORD_NOTATION = new RegExp(
+const NOTATION_PATTERN = new RegExp(
   `(?<!${WORD_CHARACTER})${DICE_NOTATION_SOURCE}(?!${WORD_CHARACTER})`,
   'giu',
 );
@@ -11,7 +11,7 @@ const WHOLE_WORD_NOTATION = new RegExp(
  * @returns {{start: number, end: number, notation: string}[]} `end` is exclusive.
  */
 const findDiceNotations = text =>
-  Array.from(text.matchAll(WHOLE_WORD_NOTATION), match => ({
+  Array.from(text.matchAll(NOTATION_PATTERN), match => ({
     start: match.index,
     end: match.index + match[0].length,
     notation: match[0],

@@ -2,7 +2,7 @@ import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 import times from 'lodash/times';
 
-const SIGNED_TERM = /([-+−]?) ?([\ddw%]+)/gi;
+const SIGNED_TERM_PATTERN = /([-+−]?) ?([\ddw%]+)/gi;
 const PERCENTILE_SIDE_COUNT = 100;
 
 const rollRandomDie = sideCount => Math.floor(Math.random() * sideCount) + 1;
@@ -32,7 +32,7 @@ const formatTerm = ({sign, isModifier, values}, termIndex) => {
  */
 const rollDice = (notation, rollDie = rollRandomDie) => {
   const terms = Array.from(
-    notation.matchAll(SIGNED_TERM),
+    notation.matchAll(SIGNED_TERM_PATTERN),
     ([, operator, term]) => ({
       sign: ['-', '−'].includes(operator) ? -1 : 1,
       ...rollTerm(term, rollDie),

@@ -11,7 +11,9 @@ export const getSourceKind = ({entityType, record}) =>
   entityType === 'adventures' ? 'adventure' : record.type;
 
 export const getSourcePrompt = ({record}) => {
-  const description = stripMarkdownSyntax(record.summary ?? record.body);
+  const description = stripMarkdownSyntax(
+    (record.summary ?? record.body).slice(0, MAX_PROMPT_LENGTH),
+  );
   const prompt = description ? `${record.title}: ${description}` : record.title;
   return truncate(prompt, {
     length: MAX_PREFILL_LENGTH,

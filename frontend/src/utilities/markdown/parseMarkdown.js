@@ -1,15 +1,29 @@
-import {Lexer, Marked} from 'marked';
+import {Lexer, Marked, Tokenizer} from 'marked';
 
 const MAX_NESTING_DEPTH = 10;
+const QUOTED_LINES_PATTERN = /^(?: {0,3}>[^\n]*\n?)+/;
 
 const skipRule = () => undefined;
 
-// Without these rules HTML stays literal text, an indented paragraph stays
-// prose, and a line such as "[Secret]: poison" is not hidden as a definition.
+// CommonMark continues a quote on a line without ">", which would put the note
+// that follows a read-aloud passage inside its box.
+function tokenizeQuotedLines(source) {
+  const match = QUOTED_LINES_PATTERN.exec(source);
+  return match && Tokenizer.prototype.blockquote.call(this, match[0]);
+}
+
+// Without the skipped rules HTML stays literal text, an indented paragraph
+// stays prose, and "[Secret]: poison" is not hidden as a link definition.
 const LEXER_OPTIONS = new Marked({
   gfm: true,
   breaks: true,
-  tokenizer: {html: skipRule, tag: skipRule, code: skipRule, def: skipRule},
+  tokenizer: {
+    blockquote: tokenizeQuotedLines,
+    html: skipRule,
+    tag: skipRule,
+    code: skipRule,
+    def: skipRule,
+  },
 }).defaults;
 
 /**
