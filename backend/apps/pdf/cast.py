@@ -2,16 +2,16 @@
 
 import re
 import unicodedata
-from collections import defaultdict
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from itertools import filterfalse
 from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import F
+from django.db.models import Q
 from django.db.models.functions import Coalesce
 from reportlab.lib.colors import Color, HexColor
 
+from apps.common.database import read_snapshot
 from apps.pdf.typesetting.styles import NO_FACTION_COLOUR
 from apps.scenarios.models import Faction, PlotPart, Relationship, Role, Scenario
 
@@ -19,11 +19,20 @@ from apps.scenarios.models import Faction, PlotPart, Relationship, Role, Scenari
 STROKED_LETTERS = str.maketrans("łøđ", "lod")
 
 
+class RelationshipText(NamedTuple):
+    other_name: str
+    player_text: str
+    organizer_notes: str
+
+
 @dataclass(frozen=True)
 class CastMember:
     role: Role
+    # The main faction first, then the additional ones.
     factions: list[Faction]
-    """The main faction first, then the additional ones."""
+    plot_parts: list[PlotPart] = field(default_factory=list)
+    outgoing_relationships: list[RelationshipText] = field(default_factory=list)
+    incoming_relationships: list[RelationshipText] = field(default_factory=list)
 
     @property
     def public_factions(self) -> list[Faction]:
@@ -32,12 +41,6 @@ class CastMember:
     @property
     def main_public_faction(self) -> Faction | None:
         return next(iter(self.public_factions), None)
-
-
-class RelationshipText(NamedTuple):
-    other_name: str
-    player_text: str
-    organizer_notes: str
 
 
 def get_faction_colour(faction: Faction | None) -> Color:
@@ -53,49 +56,49 @@ def get_sort_key(name: str) -> str:
     )
 
 
+@read_snapshot()
 def load_cast(
     scenario: Scenario, faction_id: UUID | None, role_id: UUID | None
 ) -> list[CastMember]:
-    """Return the roles by name, limited to the members of faction_id and to role_id if given."""
-    factions_by_id = Faction.objects.filter(scenario=scenario, deleted_at=None).in_bulk()
-    roles = Role.objects.filter(scenario=scenario, deleted_at=None).order_by("created_at")
+    """Return the roles by name, limited to the members of `faction_id` and to `role_id` if set."""
+    roles = Role.objects.filter(scenario=scenario, deleted_at=None).order_by("creation_index")
+    if faction_id:
+        roles = roles.filter(
+            Q(faction=faction_id) | Q(additional_faction_ids__contains=[faction_id])
+        )
     if role_id:
         roles = roles.filter(id=role_id)
-    cast = []
-    for role in sorted(roles, key=lambda role: get_sort_key(role.name)):
-        faction_ids = [role.faction_id, *role.additional_faction_ids]
-        if faction_id is None or faction_id in faction_ids:
-            factions = [factions_by_id[key] for key in faction_ids if key in factions_by_id]
-            cast.append(CastMember(role, factions))
-    return cast
+
+    factions_by_id = Faction.objects.filter(scenario=scenario, deleted_at=None).in_bulk()
+    members_by_role_id = {}
+    for role in roles:
+        faction_ids = filter(None, [role.faction_id, *role.additional_faction_ids])
+        members_by_role_id[role.id] = CastMember(role, [factions_by_id[key] for key in faction_ids])
+    add_plot_parts(members_by_role_id)
+    add_relationships(members_by_role_id, scenario)
+    return sorted(members_by_role_id.values(), key=lambda member: get_sort_key(member.role.name))
 
 
-def load_plot_parts(cast: list[CastMember]) -> dict[UUID, list[PlotPart]]:
-    parts = PlotPart.objects.filter(role__in=[member.role for member in cast], deleted_at=None)
-    parts_by_role_id = defaultdict(list)
-    for part in parts.prefetch_related("plot").order_by("created_at", "id"):
-        parts_by_role_id[part.role_id].append(part)
-    return parts_by_role_id
+def add_plot_parts(members_by_role_id: dict[UUID, CastMember]) -> None:
+    parts = PlotPart.objects.filter(role__in=list(members_by_role_id), deleted_at=None)
+    for part in parts.prefetch_related("plot").order_by("creation_index"):
+        members_by_role_id[part.role_id].plot_parts.append(part)
 
 
-def load_outgoing_relationships(cast: list[CastMember]) -> dict[UUID, list[RelationshipText]]:
-    target_name = Coalesce("target_role__name", "target_npc__title")
-    return load_relationships(cast, "source_role", target_name)
-
-
-def load_incoming_relationships(cast: list[CastMember]) -> dict[UUID, list[RelationshipText]]:
-    return load_relationships(cast, "target_role", F("source_role__name"))
-
-
-def load_relationships(
-    cast: list[CastMember], role_field: str, other_name: F | Coalesce
-) -> dict[UUID, list[RelationshipText]]:
-    rows = Relationship.objects.filter(
-        deleted_at=None, **{f"{role_field}__in": [member.role for member in cast]}
-    ).values_list(role_field, other_name, "player_text", "organizer_notes")
-    relationships_by_role_id = defaultdict(list)
-    for role_id, *texts in rows:
-        relationships_by_role_id[role_id].append(RelationshipText(*texts))
-    for relationships in relationships_by_role_id.values():
-        relationships.sort(key=lambda relationship: get_sort_key(relationship.other_name))
-    return relationships_by_role_id
+def add_relationships(members_by_role_id: dict[UUID, CastMember], scenario: Scenario) -> None:
+    rows = Relationship.objects.filter(scenario=scenario, deleted_at=None).values_list(
+        "source_role",
+        "source_role__name",
+        "target_role",
+        Coalesce("target_role__name", "target_npc__title"),
+        "player_text",
+        "organizer_notes",
+    )
+    for source_id, source_name, target_id, target_name, *texts in rows:
+        if source := members_by_role_id.get(source_id):
+            source.outgoing_relationships.append(RelationshipText(target_name, *texts))
+        if target := members_by_role_id.get(target_id):
+            target.incoming_relationships.append(RelationshipText(source_name, *texts))
+    for member in members_by_role_id.values():
+        for relationships in (member.outgoing_relationships, member.incoming_relationships):
+            relationships.sort(key=lambda relationship: get_sort_key(relationship.other_name))

@@ -1,47 +1,68 @@
+import re
+
 import pytest
+from rest_framework.serializers import CharField
+
+from apps.library.serializers import TagListField
+from apps.records.references import get_record_models
+from apps.sync.record_types import RECORD_SERIALIZERS
 
 MARKER = "HIDDEN"
 
 
+def build_marked_values(entity_type):
+    """Return a marker for each text field of the serializer, so that a new field is covered too."""
+    values = {}
+    for name, field in RECORD_SERIALIZERS[get_record_models()[entity_type]]().fields.items():
+        if isinstance(field, TagListField):
+            values[name] = [f"{MARKER}-{name}"]
+        elif isinstance(field, CharField) and name != "colour":
+            values[name] = f"{MARKER}-{name}"
+    return values
+
+
+def find_markers(document):
+    return re.findall(rf"{MARKER}[-\w]*", f"{document.text} {document.metadata} {document.outline}")
+
+
 @pytest.fixture
-def marked_role(api_client, scenario, create_in_scenario):
-    """A role with MARKER in everything around it that its player must not see."""
-    api_client.update_record("scenarios", scenario, premise=MARKER)
-    clan = create_in_scenario(
-        "factions", name="River Clan", description=MARKER, playerText="Wear blue."
-    )
-    cult = create_in_scenario(
-        "factions", name=MARKER, description=MARKER, playerText=" \n", isSecret=True
-    )
-    role = create_in_scenario(
+def scenario(api_client):
+    values = build_marked_values("scenarios") | {"title": "Border Feud"}
+    return api_client.create_record("scenarios", **values)
+
+
+@pytest.fixture
+def create_marked(create_in_scenario):
+    """Create a record with a marker in every text field that `values` does not set."""
+
+    def create(entity_type, **values):
+        return create_in_scenario(entity_type, **build_marked_values(entity_type) | values)
+
+    return create
+
+
+@pytest.fixture
+def marked_role(api_client, scenario, create_marked):
+    """A role with a marker in everything around it that its player must not see."""
+    clan = create_marked("factions", name="River Clan", playerText="Wear blue.")
+    cult = create_marked("factions", playerText=" \n", isSecret=True)
+    create_marked("factions")
+    role = create_marked(
         "roles",
         name="Edda",
         playerText="You lead.",
         factionId=cult["id"],
         additionalFactionIds=[clan["id"]],
-        brief=f"{MARKER}-brief",
-        goals=f"{MARKER}-goals",
-        secrets=f"{MARKER}-secrets",
-        organizerNotes=MARKER,
     )
-    plot = create_in_scenario("plots", title=MARKER, organizerNotes=MARKER)
-    api_client.create_record(
-        "plotParts", plotId=plot["id"], roleId=role["id"], playerText="You saw smoke."
-    )
-    create_in_scenario("scheduleEntries", title=MARKER, organizerNotes=MARKER, startOffsetMinutes=0)
-    for npc_title, player_text in (("Mara", "Your aunt."), (MARKER, "")):
-        npc = api_client.create_record("libraryItems", type="npc", title=npc_title, body=MARKER)
-        create_in_scenario(
-            "relationships",
-            sourceRoleId=role["id"],
-            targetNpcId=npc["id"],
-            playerText=player_text,
-            organizerNotes=MARKER,
-        )
-    deleted_role = create_in_scenario("roles", name=MARKER, playerText=MARKER)
-    create_in_scenario(
-        "relationships", sourceRoleId=role["id"], targetRoleId=deleted_role["id"], playerText=MARKER
-    )
+    plot = create_marked("plots")
+    create_marked("plotParts", plotId=plot["id"], roleId=role["id"], playerText="You saw smoke.")
+    create_marked("scheduleEntries", plotId=plot["id"], startOffsetMinutes=0)
+    for npc_title, text in (("Mara", "Your aunt."), (MARKER, "")):
+        npc_id = create_marked("libraryItems", type="npc", title=npc_title)["id"]
+        create_marked("links", itemId=npc_id, targetType="scenario", targetId=scenario["id"])
+        create_marked("relationships", sourceRoleId=role["id"], targetNpcId=npc_id, playerText=text)
+    deleted_role = create_marked("roles")
+    create_marked("relationships", sourceRoleId=role["id"], targetRoleId=deleted_role["id"])
     api_client.delete_record("roles", deleted_role)
     return role
 
@@ -55,26 +76,31 @@ def test_player_sheet_holds_exactly_the_allowlist(print_scenario):
 
 
 @pytest.mark.usefixtures("marked_role")
-@pytest.mark.parametrize("document_type", ["playerSheets", "castList", "badges"])
-def test_marker_is_absent_from_text_metadata_and_outline(print_scenario, document_type):
+@pytest.mark.parametrize(
+    ("document_type", "expected_markers"),
+    [("playerSheets", []), ("badges", []), ("castList", ["HIDDEN-playerName"])],
+)
+def test_document_for_players_has_no_organizer_field(
+    print_scenario, document_type, expected_markers
+):
     document = print_scenario(documentType=document_type, includeFields="faction")
 
-    assert MARKER not in f"{document.text} {document.metadata} {document.outline}"
+    assert find_markers(document) == expected_markers
 
 
 @pytest.mark.usefixtures("marked_role")
 @pytest.mark.parametrize(
-    ("include_fields", "expected_words"),
+    ("include_fields", "expected_markers"),
     [
         ("brief", ["HIDDEN-brief"]),
         ("goals,secrets", ["HIDDEN-goals", "HIDDEN-secrets"]),
         (["secrets", "brief"], ["HIDDEN-brief", "HIDDEN-secrets"]),
     ],
 )
-def test_include_fields_adds_only_the_named_fields(print_scenario, include_fields, expected_words):
-    words = print_scenario(includeFields=include_fields).text.split()
-
-    assert [word for word in words if MARKER in word] == expected_words
+def test_include_fields_adds_only_the_named_fields(
+    print_scenario, include_fields, expected_markers
+):
+    assert find_markers(print_scenario(includeFields=include_fields)) == expected_markers
 
 
 @pytest.mark.usefixtures("marked_role")
@@ -82,13 +108,16 @@ def test_include_fields_refuses_organizer_notes(request_scenario_pdf):
     assert request_scenario_pdf(includeFields="organizerNotes").status_code == 400
 
 
-def test_player_sheet_omits_incoming_relationships(marked_role, create_in_scenario, print_scenario):
-    rival = create_in_scenario("roles", name="Oren")
-    create_in_scenario(
-        "relationships", sourceRoleId=rival["id"], targetRoleId=marked_role["id"], playerText=MARKER
-    )
+def test_player_sheet_has_only_the_name_of_a_related_role(
+    api_client, marked_role, create_marked, print_scenario
+):
+    role_id, rival_id = marked_role["id"], create_marked("roles", name="Oren")["id"]
+    [plot] = api_client.list_records("plots")
+    create_marked("plotParts", plotId=plot["id"], roleId=rival_id)
+    create_marked("relationships", sourceRoleId=rival_id, targetRoleId=role_id)
+    create_marked("relationships", sourceRoleId=role_id, targetRoleId=rival_id, playerText="A foe.")
 
-    assert MARKER not in print_scenario(roleId=marked_role["id"]).text
+    assert find_markers(print_scenario(roleId=role_id)) == []
 
 
 @pytest.mark.usefixtures("marked_role")

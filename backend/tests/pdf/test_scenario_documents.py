@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 
@@ -46,6 +48,20 @@ def test_role_id_selects_one_role(create_in_scenario, print_scenario):
     edda = create_in_scenario("roles", name="Edda")
 
     assert list_bookmarks(print_scenario(roleId=edda["id"])) == ["Edda"]
+
+
+def test_imported_plot_parts_keep_the_order_of_the_file(
+    api_client, create_in_scenario, print_scenario
+):
+    role = create_in_scenario("roles", name="Edda")
+    plots = [create_in_scenario("plots", title=title) for title in "QWERTY"]
+    parts = [
+        {"id": uuid4(), "plotId": plot["id"], "roleId": role["id"], "playerText": plot["title"]}
+        for plot in plots
+    ]
+    api_client.import_records({"plotParts": parts})
+
+    assert "Q W E R T Y" in print_scenario().text
 
 
 def test_sheet_of_25000_characters_loses_no_word(create_in_scenario, print_scenario):
@@ -123,5 +139,5 @@ def test_query_count_does_not_grow_with_the_cast(
         role = create_in_scenario("roles", name=f"Guard {number}")
         api_client.create_record("plotParts", plotId=plot["id"], roleId=role["id"])
 
-    with django_assert_max_num_queries(8):
+    with django_assert_max_num_queries(9):
         print_scenario(documentType="organizerSheets")

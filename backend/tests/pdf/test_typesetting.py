@@ -49,14 +49,25 @@ def test_emphasis_selects_the_font(print_handout):
 
 @pytest.mark.parametrize(
     ("title", "expected_font"),
-    [("Письмо", "Literata-SemiBold"), ("✓", "Inter-Regular"), ("⚔", "NotoEmoji-Regular")],
+    [
+        ("Письмо", "Literata-SemiBold"),
+        ("✓", "Inter-Regular"),
+        ("⚔", "NotoEmoji-Regular"),
+        ("李明さん", "DroidSansFallback"),
+    ],
 )
 def test_character_outside_the_title_font_uses_a_fallback(print_handout, title, expected_font):
     assert print_handout("", title=title).get_fonts_by_text() == {title: expected_font}
 
 
 def test_emoji_and_unsupported_scripts_do_not_fail_the_document(print_handout):
-    assert print_handout("🔥 👩🏽‍🚀 🇵🇱 李明 مرحبا The end", title="🐉").text.endswith("The end")
+    assert print_handout("🔥 👩🏽‍🚀 🇵🇱 مرحبا The end", title="🐉").text.endswith("The end")
+
+
+def test_chinese_text_wraps_without_spaces(print_handout):
+    lines = print_handout("河" * 50).pages[0].extract_text().split()
+
+    assert lines == ["Letter", "河" * 25, "河" * 25]
 
 
 def test_combining_accent_is_composed(print_handout):

@@ -8,12 +8,9 @@ from typing import NamedTuple
 from reportlab.platypus import Flowable, HRFlowable
 
 from apps.campaigns.models import Adventure
-from apps.common.database import release_connection
 from apps.library.models import LibraryItem, LibraryItemType
-from apps.links.models import Link
-from apps.pdf.cast import get_sort_key
 from apps.pdf.documents.handout import add_handout
-from apps.pdf.limits import check_character_count
+from apps.pdf.limits import check_estimated_page_count
 from apps.pdf.typesetting import artwork, styles
 from apps.pdf.typesetting.contents import ChapterHeading, ContentsEntry
 from apps.pdf.typesetting.document import PdfDocument
@@ -58,13 +55,13 @@ class Cover(FullWidthFlowable):
         draw_fitted_text(self.canv, self.subtitle.upper(), styles.COVER_SUBTITLE, subtitle_box)
 
 
-def add_booklet(document: PdfDocument, adventure: Adventure) -> None:
+def add_booklet(
+    document: PdfDocument, adventure: Adventure, subtitle: str, items: list[LibraryItem]
+) -> None:
     labels = document.labels
-    items = load_linked_items(adventure)
-    check_character_count(sum(len(item.body) for item in items))
+    check_estimated_page_count(group_texts(adventure, items))
     chapters = [*build_scenes(adventure, labels), *build_appendices(items, labels)]
-    document.add_pages(build_front_matter(adventure, chapters, labels))
-    release_connection()
+    document.add_pages(build_front_matter(adventure, subtitle, chapters, labels))
     if chapters:
         document.add_pages_with_footer(build_body(chapters), adventure.title)
     for item in items:
@@ -73,9 +70,16 @@ def add_booklet(document: PdfDocument, adventure: Adventure) -> None:
             add_handout(document, item)
 
 
-def load_linked_items(adventure: Adventure) -> list[LibraryItem]:
-    links = Link.objects.filter(adventure=adventure, deleted_at=None).select_related("item")
-    return sorted((link.item for link in links), key=lambda item: get_sort_key(item.title))
+def group_texts(adventure: Adventure, items: list[LibraryItem]) -> list[list[str]]:
+    """Return the texts of the cover, of the chapters, and of each handout."""
+    chapter_texts = [scene["body"] for scene in adventure.scenes]
+    handout_texts = []
+    for item in items:
+        if item.type == LibraryItemType.HANDOUT:
+            handout_texts.append([item.body])
+        else:
+            chapter_texts += [item.title, item.body]
+    return [[adventure.summary], chapter_texts, *handout_texts]
 
 
 def build_scenes(adventure: Adventure, labels: dict[str, str]) -> Iterator[Chapter]:
@@ -99,9 +103,9 @@ def build_items(items: list[LibraryItem]) -> Iterator[Flowable]:
 
 
 def build_front_matter(
-    adventure: Adventure, chapters: list[Chapter], labels: dict[str, str]
+    adventure: Adventure, subtitle: str, chapters: list[Chapter], labels: dict[str, str]
 ) -> Iterator[Flowable]:
-    yield Cover(adventure, adventure.campaign.title if adventure.campaign else labels["one_shot"])
+    yield Cover(adventure, subtitle)
     yield from build_markdown(adventure.summary, styles.LARGE_PROSE)
     if chapters:
         yield from build_section_label(labels["contents"])

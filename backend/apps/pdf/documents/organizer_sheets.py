@@ -1,47 +1,40 @@
-"""Everything about each role. What players do not see is set in a marked panel."""
+"""Everything about a role. What its player does not see is marked as organizer-only."""
 
-from apps.pdf.cast import (
-    CastMember,
-    RelationshipText,
-    load_incoming_relationships,
-    load_outgoing_relationships,
-    load_plot_parts,
-)
+from apps.pdf.cast import CastMember, RelationshipText
 from apps.pdf.documents.role_sheet import Entry, RoleSheet
-from apps.scenarios.models import Faction, PlotPart
+from apps.scenarios.models import Faction, PlotPart, Role
+
+ORGANIZER_ROLE_FIELDS = ("brief", "goals", "secrets", "organizer_notes")
 
 
-def build_organizer_sheets(cast: list[CastMember], labels: dict[str, str]) -> list[RoleSheet]:
-    plot_parts = load_plot_parts(cast)
-    outgoing = load_outgoing_relationships(cast)
-    incoming = load_incoming_relationships(cast)
-    return [
-        RoleSheet(
-            label=labels["organizer_sheet"],
-            role_name=member.role.name,
-            subtitle=build_subtitle(member, labels),
-            banner_faction=member.main_public_faction,
-            footer_text=f"{member.role.name} · {labels['organizer_only']}",
-            sections={
-                labels["brief"]: [Entry(organizer_text=member.role.brief)],
-                labels["player_text"]: [Entry(text=member.role.player_text)],
-                labels["goals"]: [Entry(organizer_text=member.role.goals)],
-                labels["secrets"]: [Entry(organizer_text=member.role.secrets)],
-                labels["organizer_notes"]: [Entry(organizer_text=member.role.organizer_notes)],
-                labels["factions"]: build_faction_entries(member.factions, labels),
-                labels["plots"]: build_plot_entries(plot_parts[member.role.id]),
-                labels["relationships"]: build_relationship_entries(outgoing[member.role.id]),
-                labels["seen_by_others"]: build_relationship_entries(incoming[member.role.id]),
-            },
-        )
-        for member in cast
-    ]
+def build_organizer_sheet(member: CastMember, labels: dict[str, str]) -> RoleSheet:
+    role = member.role
+    return RoleSheet(
+        label=labels["organizer_sheet"],
+        role_name=role.name,
+        subtitle=build_subtitle(member, labels),
+        banner_faction=member.main_public_faction,
+        footer_text=f"{role.name} · {labels['organizer_only']}",
+        sections={
+            labels["player_text"]: [Entry(text=role.player_text)],
+            labels["organizer_only"]: build_field_entries(role, labels),
+            labels["factions"]: build_faction_entries(member.factions, labels),
+            labels["plots"]: build_plot_entries(member.plot_parts),
+            labels["relationships"]: build_relationship_entries(member.outgoing_relationships),
+            labels["seen_by_others"]: build_relationship_entries(member.incoming_relationships),
+        },
+    )
 
 
 def build_subtitle(member: CastMember, labels: dict[str, str]) -> str:
     player_name = member.role.player_name
     casting = labels["played_by"].format(name=player_name) if player_name else labels["not_cast"]
     return " · ".join([casting, *(faction.name for faction in member.public_factions)])
+
+
+def build_field_entries(role: Role, labels: dict[str, str]) -> list[Entry]:
+    entries = [Entry(labels[name], text=getattr(role, name)) for name in ORGANIZER_ROLE_FIELDS]
+    return [entry for entry in entries if entry.text.strip()]
 
 
 def build_faction_entries(factions: list[Faction], labels: dict[str, str]) -> list[Entry]:

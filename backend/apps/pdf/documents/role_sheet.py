@@ -7,14 +7,13 @@ from typing import NamedTuple
 
 from reportlab.platypus import Flowable
 
-from apps.common.database import release_connection
 from apps.pdf.cast import get_faction_colour
-from apps.pdf.limits import check_character_count
+from apps.pdf.limits import check_estimated_page_count
 from apps.pdf.typesetting import styles
 from apps.pdf.typesetting.banner import Banner
 from apps.pdf.typesetting.containers import Panel
 from apps.pdf.typesetting.document import PdfDocument
-from apps.pdf.typesetting.flowables import build_divider, build_section_label
+from apps.pdf.typesetting.flowables import Divider, build_section_label
 from apps.pdf.typesetting.markdown import build_markdown
 from apps.pdf.typesetting.rows import build_side_heading_row
 from apps.pdf.typesetting.text import build_paragraph
@@ -35,14 +34,13 @@ class RoleSheet:
     subtitle: str
     footer_text: str
     banner_faction: Faction | None
+    # The entries under each section label. Blank entries and empty sections are left out.
     sections: dict[str, list[Entry]]
-    """The entries under each section label. Blank entries and empty sections are left out."""
 
 
 def add_role_sheets(document: PdfDocument, sheets: list[RoleSheet], double_sided: bool) -> None:
     """With `double_sided`, a blank page keeps a role off the back of another role's sheet."""
-    check_character_count(sum(map(count_characters, sheets)))
-    release_connection()
+    check_estimated_page_count(map(list_texts, sheets))
     for sheet in sheets:
         document.restart_page_numbers()
         document.add_bookmark(sheet.role_name)
@@ -51,8 +49,8 @@ def add_role_sheets(document: PdfDocument, sheets: list[RoleSheet], double_sided
             document.end_page()
 
 
-def count_characters(sheet: RoleSheet) -> int:
-    return sum(len(text) for entry in chain(*sheet.sections.values()) for text in entry)
+def list_texts(sheet: RoleSheet) -> list[str]:
+    return [text for entry in chain(*sheet.sections.values()) for text in entry]
 
 
 def build_sheet(sheet: RoleSheet, labels: dict[str, str]) -> Iterator[Flowable]:
@@ -67,7 +65,7 @@ def build_sheet(sheet: RoleSheet, labels: dict[str, str]) -> Iterator[Flowable]:
             if index == 0:
                 yield from build_section_label(section_label, colour)
             elif not entry.heading:
-                yield build_divider()
+                yield Divider()
             yield from build_entry(entry, labels)
 
 

@@ -11,10 +11,10 @@ from reportlab.platypus import Flowable, Frame, Spacer
 
 from apps.pdf.choices import PaperSize
 from apps.pdf.labels import load_labels
-from apps.pdf.limits import MAX_PAGE_COUNT, RENDER_TIMEOUT_SECONDS, DocumentTooLargeError
+from apps.pdf.limits import RENDER_TIMEOUT_SECONDS, DocumentTooLargeError, check_page_count
 from apps.pdf.typesetting import styles
 from apps.pdf.typesetting.artwork import draw_rule
-from apps.pdf.typesetting.fonts import PROSE_FONT, load_fonts
+from apps.pdf.typesetting.fonts import PROSE_FONT, load_text_fonts
 from apps.pdf.typesetting.text import Box, draw_fitted_text
 
 PAGE_SIZES: dict[str, tuple[float, float]] = {PaperSize.A4: A4, PaperSize.LETTER: LETTER}
@@ -34,7 +34,7 @@ class PdfDocument:
     """Draws content as it is added. ReportLab's own templates need all of it in memory at once."""
 
     def __init__(self, title: str, language: str, paper_size: str) -> None:
-        load_fonts()
+        load_text_fonts()
         self.title = title
         self.page_width, self.page_height = PAGE_SIZES[paper_size]
         self.text_width = self.page_width - 2 * SIDE_MARGIN
@@ -100,10 +100,9 @@ class PdfDocument:
         draw_fitted_text(self.canvas, page_text, styles.RIGHT_CAPTION, box)
 
     def end_page(self, decorate_page: Callable[[], None] | None = None) -> None:
-        if self.canvas.getPageNumber() > MAX_PAGE_COUNT:
-            raise DocumentTooLargeError(f"Document has more than {MAX_PAGE_COUNT} pages")
+        check_page_count(self.canvas.getPageNumber())
         if time.monotonic() > self.deadline:
-            raise DocumentTooLargeError(f"Rendering exceeded {RENDER_TIMEOUT_SECONDS} seconds")
+            raise DocumentTooLargeError(f"Rendering exceeded {RENDER_TIMEOUT_SECONDS} seconds.")
         if decorate_page:
             decorate_page()
         self.canvas.showPage()

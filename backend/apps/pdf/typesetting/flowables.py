@@ -2,16 +2,16 @@
 
 from reportlab.lib.colors import Color
 from reportlab.pdfgen.canvas import Canvas
-from reportlab.platypus import Flowable, HRFlowable
+from reportlab.platypus import Flowable
 
 from apps.pdf.typesetting import styles
-from apps.pdf.typesetting.artwork import draw_rule
+from apps.pdf.typesetting.artwork import draw_diamond, draw_rule
 from apps.pdf.typesetting.fonts import LABEL_BOLD_FONT
 
 LABEL_FONT_SIZE = 8.5
 LABEL_TRACKING = 0.8
 HEADING_REQUIRED_HEIGHT = 76
-SECTION_REQUIRED_HEIGHT = 116
+SECTION_REQUIRED_HEIGHT = 124
 
 
 class FullWidthFlowable(Flowable):
@@ -50,11 +50,23 @@ class SectionLabel(FullWidthFlowable):
         super().__init__()
         self.label = label
         self.colour = colour
-        self.spaceBefore = 10
+        self.spaceBefore = 16
+        self.spaceAfter = 2
 
     def draw(self) -> None:
         label_width = draw_label(self.canv, self.label, self.colour, 0, 7)
         draw_rule(self.canv, label_width + 8, self.width, 10)
+
+
+class Divider(FullWidthFlowable):
+    """Three small diamonds between two texts."""
+
+    fixed_height = 15
+
+    def draw(self) -> None:
+        self.canv.setFillColor(styles.RULE_COLOUR)
+        for offset in (-12, 0, 12):
+            draw_diamond(self.canv, self.width / 2 + offset, 12, 2.5)
 
 
 def draw_label(canvas: Canvas, label: str, colour: Color, x: float, y: float) -> float:
@@ -68,7 +80,3 @@ def draw_label(canvas: Canvas, label: str, colour: Color, x: float, y: float) ->
 
 def build_section_label(label: str, colour: Color = styles.PRIMARY_COLOUR) -> list[Flowable]:
     return [RequiredSpace(SECTION_REQUIRED_HEIGHT), SectionLabel(label, colour)]
-
-
-def build_divider() -> Flowable:
-    return HRFlowable("20%", 0.5, color=styles.RULE_COLOUR, spaceBefore=8, spaceAfter=10)

@@ -20,9 +20,19 @@ PROSE_BOLD_ITALIC_FONT = "Literata-SemiBoldItalic"
 LABEL_FONT = "Inter-Regular"
 LABEL_BOLD_FONT = "Inter-SemiBold"
 EMOJI_FONT = "NotoEmoji-Regular"
+CJK_FONT = "DroidSansFallback"
 
-# Literata comes first because it stands in for Fraunces, which has no Cyrillic or Greek.
-FALLBACK_FONTS = (PROSE_BOLD_FONT, LABEL_FONT, EMOJI_FONT)
+TEXT_FONTS = (
+    TITLE_FONT,
+    PROSE_FONT,
+    PROSE_BOLD_FONT,
+    PROSE_ITALIC_FONT,
+    PROSE_BOLD_ITALIC_FONT,
+    LABEL_FONT,
+    LABEL_BOLD_FONT,
+)
+# Literata comes first because it replaces Fraunces, which has no Cyrillic or Greek.
+FALLBACK_FONTS = (PROSE_BOLD_FONT, LABEL_FONT, EMOJI_FONT, CJK_FONT)
 
 # Control characters, soft hyphens, joiners, direction marks, variation selectors and skin tones.
 NON_PRINTING_CHARACTERS = re.compile(
@@ -32,20 +42,22 @@ NON_PRINTING_CHARACTERS = re.compile(
 
 
 @cache
-def load_fonts() -> dict[str, frozenset[str]]:
-    """Register the fonts with ReportLab once, and return the characters that each one covers."""
-    characters_by_font = {}
-    for font_path in FONT_DIRECTORY.glob("*.ttf"):
-        font = TTFont(font_path.stem, font_path)
-        pdfmetrics.registerFont(font)
-        characters_by_font[font_path.stem] = frozenset(map(chr, font.face.charToGlyph))
-    return characters_by_font
+def load_font(font_name: str) -> frozenset[str]:
+    """Register the font with ReportLab once, and return the characters that it covers."""
+    font = TTFont(font_name, FONT_DIRECTORY / f"{font_name}.ttf")
+    pdfmetrics.registerFont(font)
+    return frozenset(map(chr, font.face.charToGlyph))
+
+
+def load_text_fonts() -> None:
+    """Load the fonts that styles name. The larger fallback fonts load on first use."""
+    for font_name in TEXT_FONTS:
+        load_font(font_name)
 
 
 def select_font(character: str, preferred_font: str) -> str:
-    characters_by_font = load_fonts()
     for font_name in (preferred_font, *FALLBACK_FONTS):
-        if character in characters_by_font[font_name]:
+        if character in load_font(font_name):
             return font_name
     return preferred_font
 
@@ -60,7 +72,7 @@ def convert_to_fragments(text: str, font_name: str) -> list[str]:
     All user text must pass through here, because ReportLab's own tags can load files and URLs.
     """
     text = NON_PRINTING_CHARACTERS.sub("", unicodedata.normalize("NFC", text))
-    if load_fonts()[font_name].issuperset(text):
+    if load_font(font_name).issuperset(text):
         return [build_font_tag(text, font_name)]
     runs = groupby(text, key=lambda character: select_font(character, font_name))
     return [build_font_tag("".join(run), run_font) for run_font, run in runs]

@@ -10,7 +10,7 @@ from reportlab.platypus import Flowable, Paragraph, Spacer
 
 from apps.pdf.typesetting import styles
 from apps.pdf.typesetting.containers import Panel
-from apps.pdf.typesetting.flowables import HEADING_REQUIRED_HEIGHT, RequiredSpace, build_divider
+from apps.pdf.typesetting.flowables import HEADING_REQUIRED_HEIGHT, Divider, RequiredSpace
 from apps.pdf.typesetting.fonts import LABEL_FONT, PROSE_ITALIC_FONT, convert_to_fragments
 from apps.pdf.typesetting.inline_markdown import convert_inline_markdown
 from apps.pdf.typesetting.tables import build_markdown_table, can_typeset_tables
@@ -66,7 +66,7 @@ def build_block(node: SyntaxTreeNode, context: BlockContext) -> Iterator[Flowabl
             lines = [convert_to_fragments(line, LABEL_FONT) for line in node.content.splitlines()]
             yield from build_lines(lines, context.style)
         case "hr":
-            yield build_divider()
+            yield Divider()
 
 
 def build_inline_lines(

@@ -51,11 +51,11 @@ MINOR_HEADING = create_style(fonts.PROSE_BOLD_FONT, 11, 16, spaceBefore=4, space
 
 PROSE = create_style(
     fonts.PROSE_FONT,
-    10.5,
-    16,
+    11,
+    16.5,
     spaceAfter=8,
     bulletFontName=fonts.PROSE_BOLD_FONT,
-    bulletFontSize=10.5,
+    bulletFontSize=11,
 )
 NOTE = PROSE.clone("note", fontSize=9.5, bulletFontSize=9.5, leading=14, spaceAfter=6)
 LARGE_PROSE = PROSE.clone("large", fontSize=12.5, bulletFontSize=12.5, leading=20, spaceAfter=10)

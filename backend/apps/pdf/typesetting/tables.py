@@ -1,4 +1,4 @@
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator
 
 from markdown_it.tree import SyntaxTreeNode
 from reportlab.lib.enums import TA_CENTER, TA_LEFT, TA_RIGHT
@@ -19,8 +19,8 @@ WIDE_TABLE_COLUMN_COUNT = 6
 WIDE_TABLE_FONT_SIZE = 8
 
 # A column's share of the width follows the length of its longest cell, within these bounds.
-MIN_COLUMN_WEIGHT = 12
-MAX_COLUMN_WEIGHT = 36
+BASE_COLUMN_WEIGHT = 6
+MAX_TOTAL_WEIGHT = 144
 
 ALIGNMENTS = {"text-align:center": TA_CENTER, "text-align:right": TA_RIGHT}
 
@@ -42,7 +42,7 @@ def can_typeset_tables(text: str) -> bool:
 
 def build_markdown_table(node: SyntaxTreeNode, prose_style: ParagraphStyle) -> Iterator[Flowable]:
     rows = [row.children for row_group in node.children for row in row_group.children]
-    column_weights = [get_column_weight(column) for column in zip(*rows, strict=True)]
+    column_weights = get_column_weights(rows)
     is_wide = len(column_weights) >= WIDE_TABLE_COLUMN_COUNT
     font_size = WIDE_TABLE_FONT_SIZE if is_wide else prose_style.fontSize * TABLE_FONT_SCALE
     yield RequiredSpace(HEADING_REQUIRED_HEIGHT)
@@ -50,9 +50,11 @@ def build_markdown_table(node: SyntaxTreeNode, prose_style: ParagraphStyle) -> I
         yield RuledRow(([build_cell(cell, font_size)] for cell in row), column_weights)
 
 
-def get_column_weight(cells: Sequence[SyntaxTreeNode]) -> int:
-    longest_length = max(len(cell.children[0].content) for cell in cells)
-    return min(max(longest_length, MIN_COLUMN_WEIGHT), MAX_COLUMN_WEIGHT)
+def get_column_weights(rows: list[list[SyntaxTreeNode]]) -> list[int]:
+    columns = list(zip(*rows, strict=True))
+    longest_lengths = [max(len(cell.children[0].content) for cell in cells) for cells in columns]
+    max_weight = MAX_TOTAL_WEIGHT // len(columns)
+    return [min(BASE_COLUMN_WEIGHT + length, max_weight) for length in longest_lengths]
 
 
 def build_cell(cell: SyntaxTreeNode, font_size: float) -> Paragraph:
