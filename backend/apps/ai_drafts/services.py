@@ -27,9 +27,9 @@ def process_request(ai_request: AiRequest) -> dict[str, Any]:
         logger.warning("AiRequest %s failed: %s", ai_request.id, error)
         draft = None
     status = complete_request(ai_request, has_draft=draft is not None)
-    return (
-        {"status": status, "draft": draft} if status == RequestStatus.DONE else {"status": status}
-    )
+    if status == RequestStatus.DONE:
+        return {"status": status, "draft": draft}
+    return {"status": status}
 
 
 def wait_for_generator(ai_request: AiRequest) -> object:

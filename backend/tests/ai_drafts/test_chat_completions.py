@@ -1,4 +1,3 @@
-
 import pytest
 
 from apps.ai_drafts.chat_completions import ChatCompletionsDraftGenerator

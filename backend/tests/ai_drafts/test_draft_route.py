@@ -1,5 +1,6 @@
 import json
 from threading import Semaphore
+from unittest.mock import Mock
 
 import pytest
 
@@ -11,6 +12,8 @@ from tests.ai_drafts.helpers import (
     list_request_statuses,
     post_draft,
 )
+from tests.client import list_invalid_fields
+from tests.fakes import FakeDraftGenerator
 
 
 def test_completion_is_returned_as_a_draft_without_unknown_keys(api_client, model_server):
@@ -57,6 +60,16 @@ def test_draft_is_not_saved_as_a_record(api_client):
 @pytest.mark.parametrize("marker", ["[fail]", "[invalid]"])
 def test_generator_failure_is_not_counted(api_client, marker):
     assert_failed_without_counting(api_client, post_draft(api_client, prompt=f"A smith {marker}"))
+
+
+def test_unexpected_error_is_logged_without_its_message(api_client, monkeypatch, caplog):
+    monkeypatch.setattr(FakeDraftGenerator, "generate", Mock(side_effect=KeyError("User text")))
+
+    post_draft(api_client)
+
+    log_text = " ".join(caplog.messages)
+    assert "KeyError" in log_text
+    assert "User text" not in log_text
 
 
 def test_draft_that_completes_after_the_deadline_is_not_counted(api_client, settings):
@@ -117,7 +130,7 @@ def test_failed_draft_no_longer_counts_as_waiting(api_client, monkeypatch):
 def test_invalid_parameter_returns_400(api_client, field_name, value):
     response = post_draft(api_client, **{field_name: value})
 
-    assert (response.status_code, list(response.json()["fieldErrors"])) == (400, [field_name])
+    assert list_invalid_fields(response) == [field_name]
 
 
 def test_request_without_a_token_returns_401(client):

@@ -7,6 +7,7 @@ from django.utils import timezone
 
 from apps.ai_drafts.models import AiRequest
 from tests.ai_drafts.helpers import get_use_count, list_request_statuses, post_draft
+from tests.client import read_error
 
 
 def set_use_count(profile, use_count, days_ago=0):
@@ -20,14 +21,10 @@ def create_pending_request(profile, age_seconds):
     AiRequest.objects.create(owner=profile, created_at=created_at)
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 def test_request_after_30_drafts_returns_429(api_client, profile):
     set_use_count(profile, 30)
 
-    assert get_error(post_draft(api_client)) == (429, "ai_limit_reached")
+    assert read_error(post_draft(api_client)) == (429, "ai_limit_reached")
 
 
 def test_counter_restarts_on_a_new_utc_date(api_client, profile):
@@ -42,7 +39,7 @@ def test_pending_request_reserves_the_last_draft(api_client, profile):
     set_use_count(profile, 29)
     create_pending_request(profile, age_seconds=1)
 
-    assert get_error(post_draft(api_client)) == (429, "ai_limit_reached")
+    assert read_error(post_draft(api_client)) == (429, "ai_limit_reached")
 
 
 def test_pending_request_past_its_deadline_fails_and_reserves_nothing(api_client, profile):
@@ -75,7 +72,7 @@ def test_address_limit_spans_profiles(api_client, other_client, settings):
     settings.RATE_LIMITS = settings.RATE_LIMITS | {"address_drafts": "1/day"}
     post_draft(api_client)
 
-    assert get_error(post_draft(other_client)) == (429, "throttled")
+    assert read_error(post_draft(other_client)) == (429, "throttled")
 
 
 def test_server_limit_spans_addresses(api_client, other_client, settings):
@@ -83,7 +80,7 @@ def test_server_limit_spans_addresses(api_client, other_client, settings):
     other_client.defaults["REMOTE_ADDR"] = "192.0.2.1"
     post_draft(api_client)
 
-    assert get_error(post_draft(other_client)) == (429, "throttled")
+    assert read_error(post_draft(other_client)) == (429, "throttled")
 
 
 def test_throttled_request_reserves_no_draft(api_client, settings):
