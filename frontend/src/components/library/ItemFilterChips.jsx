@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import xor from 'lodash/xor';
 import {useTranslation} from 'react-i18next';
 import {recordIcons} from '../../styles/tokens/icons';
@@ -5,10 +6,15 @@ import Chip from '../common/Chip';
 import ChipRow from '../common/ChipRow';
 
 /** The chips of a `useItemFilter` result: types, if the list has several, and tags. */
-const ItemFilterChips = ({itemFilter}) => {
+const ItemFilterChips = ({
+  offeredTypes,
+  offeredTags,
+  selectedType,
+  selectedTags,
+  onChange,
+}) => {
   const {t} = useTranslation();
-  const {filter, offeredTypes, offeredTags, updateFilter} = itemFilter;
-  const hasTypeChips = offeredTypes.length > 1 || filter.type !== null;
+  const hasTypeChips = offeredTypes.length > 1 || selectedType !== null;
 
   if (!hasTypeChips && offeredTags.length === 0) {
     return null;
@@ -22,9 +28,9 @@ const ItemFilterChips = ({itemFilter}) => {
             key={type}
             label={t(`library.tabs.${type}`)}
             icon={recordIcons[type]}
-            isSelected={filter.type === type}
+            isSelected={selectedType === type}
             onPress={() =>
-              updateFilter({type: filter.type === type ? null : type})
+              onChange({type: selectedType === type ? null : type})
             }
           />
         ))}
@@ -32,12 +38,12 @@ const ItemFilterChips = ({itemFilter}) => {
         <Chip
           key={tag}
           label={tag}
-          isSelected={filter.tags.includes(tag)}
-          onPress={() => updateFilter({tags: xor(filter.tags, [tag])})}
+          isSelected={selectedTags.includes(tag)}
+          onPress={() => onChange({tags: xor(selectedTags, [tag])})}
         />
       ))}
     </ChipRow>
   );
 };
 
-export default ItemFilterChips;
+export default memo(ItemFilterChips);

@@ -19,8 +19,14 @@ const LibraryItemList = ({
   filterAccessory,
   renderRowAccessory,
 }) => {
-  const itemFilter = useItemFilter(items);
-  const {filter, matchingItems, updateFilter, clearFilter} = itemFilter;
+  const {
+    filter,
+    matchingItems,
+    offeredTypes,
+    offeredTags,
+    updateFilter,
+    clearFilter,
+  } = useItemFilter(items);
 
   const renderItem = useCallback(
     ({item, index}) => (
@@ -49,7 +55,13 @@ const LibraryItemList = ({
             />
             {filterAccessory}
           </View>
-          <ItemFilterChips itemFilter={itemFilter} />
+          <ItemFilterChips
+            offeredTypes={offeredTypes}
+            offeredTags={offeredTags}
+            selectedType={filter.type}
+            selectedTags={filter.tags}
+            onChange={updateFilter}
+          />
         </View>
       }
       ListEmptyComponent={<NoMatches onClearFilters={clearFilter} />}

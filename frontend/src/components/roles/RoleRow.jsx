@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import compact from 'lodash/compact';
 import {useTranslation} from 'react-i18next';
 import useIsOffline from '../../hooks/useIsOffline';
@@ -42,4 +43,4 @@ const RoleRow = ({role, faction, selection}) => {
   );
 };
 
-export default RoleRow;
+export default memo(RoleRow);

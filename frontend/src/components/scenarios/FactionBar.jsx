@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import useStyles from '../../hooks/useStyles';
 import useTheme from '../../hooks/useTheme';
@@ -28,4 +29,4 @@ const FactionBar = ({groups}) => {
   );
 };
 
-export default FactionBar;
+export default memo(FactionBar);

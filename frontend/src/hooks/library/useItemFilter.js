@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useCallback, useDeferredValue, useMemo, useState} from 'react';
 import {
   filterItemsByTags,
   getTagsByFrequency,
@@ -43,12 +43,17 @@ const useItemFilter = items => {
     return sortBy(union(tags, matchingTags), tag => allTags.indexOf(tag));
   }, [allTags, matchingItems, tags]);
 
+  const updateFilter = useCallback(
+    changes => setFilter(current => ({...current, ...changes})),
+    [],
+  );
+
   return {
     filter,
     matchingItems,
     offeredTypes,
     offeredTags,
-    updateFilter: changes => setFilter(current => ({...current, ...changes})),
+    updateFilter,
     clearFilter: () => setFilter(NO_FILTER),
   };
 };

@@ -8,21 +8,19 @@ const useRoleSelection = () => {
   const roleMap = useRecordMap('roles');
   // Null outside selection mode.
   const [chosenIds, setChosenIds] = useState(null);
-  const isSelecting = chosenIds !== null;
-  const selectedIds = useMemo(
-    () => new Set(chosenIds?.filter(id => id in roleMap)),
+  const selection = useMemo(
+    () => ({
+      isSelecting: chosenIds !== null,
+      selectedIds: new Set(chosenIds?.filter(id => id in roleMap)),
+      selectRoles: setChosenIds,
+      toggleRole: roleId => setChosenIds(ids => xor(ids, [roleId])),
+      endSelection: () => setChosenIds(null),
+    }),
     [chosenIds, roleMap],
   );
-  const endSelection = () => setChosenIds(null);
-  usePreventRemove(isSelecting, endSelection);
+  usePreventRemove(selection.isSelecting, selection.endSelection);
 
-  return {
-    isSelecting,
-    selectedIds,
-    selectRoles: setChosenIds,
-    toggleRole: roleId => setChosenIds(ids => xor(ids, [roleId])),
-    endSelection,
-  };
+  return selection;
 };
 
 export default useRoleSelection;

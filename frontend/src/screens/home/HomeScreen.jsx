@@ -7,8 +7,8 @@ import CreateButton from '../../components/home/CreateButton';
 import HomeHeader from '../../components/home/HomeHeader';
 import HomeTabContent from '../../components/home/HomeTabContent';
 import SyncNotices from '../../components/home/SyncNotices';
+import SearchIndexer from '../../components/search/SearchIndexer';
 import useHomeTab from '../../hooks/home/useHomeTab';
-import useIndexedRecords from '../../hooks/search/useIndexedRecords';
 import useSheetState from '../../hooks/useSheetState';
 import layout from '../../styles/base/layout';
 import {recordIcons} from '../../styles/tokens/icons';
@@ -19,8 +19,6 @@ const HomeScreen = () => {
   const {t} = useTranslation();
   const [activeTab, setActiveTab] = useHomeTab();
   const draftSheet = useSheetState();
-  // Builds the search index in the background, before the first search.
-  useIndexedRecords();
 
   const tabOptions = TABS.map(entityType => ({
     value: entityType,
@@ -46,6 +44,7 @@ const HomeScreen = () => {
       />
       <CreateButton onStartDraft={draftSheet.openSheet} />
       <DraftSheet {...draftSheet.sheetProps} />
+      <SearchIndexer />
     </Screen>
   );
 };
