@@ -122,6 +122,14 @@ def test_cast_list_groups_roles_and_players_by_faction(create_in_scenario, print
     assert "River Clan Player Edda Priya Without a faction Player Bram" in text
 
 
+@pytest.mark.parametrize(("role_count", "expected_text"), [(1, " 1 role "), (2, " 2 roles ")])
+def test_cast_list_counts_its_roles(create_in_scenario, print_scenario, role_count, expected_text):
+    for _ in range(role_count):
+        create_in_scenario("roles", name="Guard")
+
+    assert expected_text in print_scenario(documentType="castList").text
+
+
 def test_page_holds_eight_badges(create_in_scenario, print_scenario):
     for number in range(9):
         create_in_scenario("roles", name=f"Guard {number}")

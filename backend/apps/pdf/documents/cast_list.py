@@ -53,8 +53,9 @@ class FactionHeading(FullWidthFlowable):
 def add_cast_list(document: PdfDocument, cast: list[CastMember], scenario_title: str) -> None:
     labels = document.labels
     list_label = labels[DocumentType.CAST_LIST]
-    role_count = labels["role_count"].format(count=len(cast))
-    flowables: list[Flowable] = [Banner(list_label, scenario_title, role_count)]
+    count_label = labels["role_count_one" if len(cast) == 1 else "role_count_other"]
+    subtitle = count_label.format(count=len(cast))
+    flowables: list[Flowable] = [Banner(list_label, scenario_title, subtitle)]
     for faction, members in group_by_faction(cast):
         flowables += [RequiredSpace(SECTION_REQUIRED_HEIGHT), FactionHeading(faction, labels)]
         flowables += map(build_row, members)
