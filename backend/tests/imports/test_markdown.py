@@ -122,6 +122,11 @@ def test_unusable_file_is_reported(import_vault, path, content, expected_code):
     assert (skipped_file["path"], skipped_file["code"]) == (path, expected_code)
 
 
+def test_attachments_are_reported_last(import_vault):
+    report = import_vault({"Art.png": "PNG", "Blank.md": ""})
+    assert [file["path"] for file in report["skippedFiles"]] == ["Blank.md", "Art.png"]
+
+
 def test_report_counts_what_is_left_out(import_vault):
     report = import_vault({"Mara.md": "Text ![[a.png]] ![[b.png]]\n```dataview\nLIST\n```"})
     assert (report["omittedEmbedCount"], report["omittedQueryCount"]) == (2, 1)

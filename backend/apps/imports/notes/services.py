@@ -2,7 +2,7 @@ from collections import defaultdict
 from dataclasses import dataclass
 from typing import Any
 
-from apps.imports.errors import SkippedEntryError
+from apps.imports.errors import SkipCode, SkippedEntryError
 from apps.imports.notes.files import SourceFile, list_source_files
 from apps.imports.notes.importer import NoteImporter
 from apps.imports.notes.note import Note, parse_note
@@ -47,6 +47,8 @@ def import_markdown(
         skipped_files += import_notes(importer, typed_notes)
         summary = importer.plan.apply_changes(revision)
         importer.edit_tracker.save_history()
+    # A vault's many attachments must not hide the notes that were skipped.
+    skipped_files.sort(key=lambda skipped_file: skipped_file["code"] == SkipCode.ATTACHMENT)
     return summary | {
         "directories": directories,
         "omitted_embed_count": sum(note.log.embed_count for note, _ in typed_notes),
