@@ -1,12 +1,12 @@
 import {buildCampaign} from '../__tests__/support/recordBuilders';
 import {expect, test} from './support/fixtures';
+import {pressButton} from './support/pageActions';
 import runDjangoShell from './support/runDjangoShell';
 import {API_URL} from './support/servers';
-import {clickButton} from './support/settingsActions';
 
 const openEditor = async page => {
-  await clickButton(page, /The Salt Road/);
-  await clickButton(page, 'Edit');
+  await pressButton(page, /The Salt Road/);
+  await pressButton(page, 'Edit');
 };
 
 const editDescription = async page => {
@@ -26,7 +26,7 @@ test('a lost response to a save shows no conflict', async ({api, page}) => {
     {times: 1},
   );
 
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
 
   await expect(page.getByText('Saved', {exact: true})).toBeVisible();
   expect(await api.listRecords('campaigns')).toMatchObject([
@@ -45,8 +45,8 @@ test('an edit from a second device is overwritten after confirmation', async ({
     description: 'Theirs',
   });
 
-  await clickButton(page, 'Save');
-  await clickButton(page, 'Overwrite with mine');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Overwrite with mine');
 
   await expect(page.getByText('Saved', {exact: true})).toBeVisible();
   expect(await api.listRecords('campaigns')).toMatchObject([
@@ -55,13 +55,13 @@ test('an edit from a second device is overwritten after confirmation', async ({
 });
 
 test('Undo on the toast restores a deleted record', async ({page}) => {
-  await clickButton(page, /The Salt Road/);
-  await clickButton(page, 'More actions');
-  await clickButton(page, 'Delete');
+  await pressButton(page, /The Salt Road/);
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Delete');
   await expect(page.getByText('Delete “The Salt Road”?')).toBeVisible();
-  await clickButton(page, 'Delete');
+  await pressButton(page, 'Delete');
 
-  await clickButton(page, 'Undo');
+  await pressButton(page, 'Undo');
 
   await expect(page.getByRole('button', {name: /The Salt Road/})).toBeVisible();
 });
@@ -70,9 +70,9 @@ test('Recently deleted restores a record', async ({api, page}) => {
   const [campaign] = await api.listRecords('campaigns');
   await api.delete(`/campaigns/${campaign.id}`);
 
-  await clickButton(page, 'Settings');
-  await clickButton(page, /Recently deleted/);
-  await clickButton(page, 'Restore The Salt Road');
+  await pressButton(page, 'Settings');
+  await pressButton(page, /Recently deleted/);
+  await pressButton(page, 'Restore The Salt Road');
 
   await expect(page.getByText('Nothing deleted lately')).toBeVisible();
   expect(await api.listRecords('campaigns')).toMatchObject([{id: campaign.id}]);
@@ -92,7 +92,7 @@ for (const [description, getShellCode] of Object.entries(SERVER_LOSSES)) {
     await runDjangoShell(getShellCode(api.profileId));
     await app.restart();
 
-    await clickButton(page, 'Restore');
+    await pressButton(page, 'Restore');
 
     await expect(page.getByText('1 entry restored')).toBeVisible();
     await expect(page.getByText('The Salt Road')).toBeVisible();

@@ -1,29 +1,27 @@
 import {buildRole, buildScenario} from '../__tests__/support/recordBuilders';
+import {CAST_PATH, VAULT_PATH, chooseFile} from './support/fileActions';
 import {expect, test} from './support/fixtures';
-import {CAST_PATH, VAULT_PATH, chooseFile} from './support/importActions';
+import {pressButton, pressRow, selectTab} from './support/pageActions';
 
 const scenario = buildScenario({title: 'Border Feud'});
 
 const openScenario = async ({page, app}, roles = []) => {
   await app.open({scenarios: [scenario], roles});
-  await page.getByRole('tab', {name: 'Scenarios'}).click();
-  await page.getByRole('button', {name: 'Border Feud'}).click();
+  await selectTab(page, 'Scenarios');
+  await pressRow(page, 'Border Feud');
 };
 
 const previewCast = async (page, file) => {
-  await page.getByRole('button', {name: 'Add to the cast'}).click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', {name: 'Import a spreadsheet'})
-    .click();
+  await pressButton(page, 'Add to the cast');
+  await pressButton(page.getByRole('dialog'), 'Import a spreadsheet');
   await chooseFile(page, 'Choose a file', file);
 };
 
 test('imports a cast from a spreadsheet', async ({page, app}) => {
   await openScenario({page, app});
   await previewCast(page, CAST_PATH);
-  await page.getByRole('button', {name: 'Import 3 roles'}).click();
-  await page.getByRole('button', {name: 'Done'}).click();
+  await pressButton(page, 'Import 3 roles');
+  await pressButton(page, 'Done');
 
   await expect(page.getByRole('button', {name: 'Kestrel Vane'})).toBeVisible();
 });
@@ -32,10 +30,10 @@ test('finds nothing to import in an exported cast', async ({page, app}) => {
   await openScenario({page, app}, [
     buildRole({scenarioId: scenario.id, goals: '=Win the vote'}),
   ]);
-  await page.getByRole('button', {name: 'More actions'}).click();
+  await pressButton(page, 'More actions');
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    page.getByRole('button', {name: 'Export cast as spreadsheet'}).click(),
+    pressButton(page, 'Export cast as spreadsheet'),
   ]);
   await previewCast(page, await download.path());
 
@@ -44,11 +42,11 @@ test('finds nothing to import in an exported cast', async ({page, app}) => {
 
 test('imports a zipped vault', async ({page, app, api}) => {
   await app.open();
-  await page.getByRole('tab', {name: 'Library'}).click();
-  await page.getByRole('button', {name: 'Import Markdown notes'}).click();
+  await selectTab(page, 'Library');
+  await pressButton(page, 'Import Markdown notes');
   await chooseFile(page, 'Choose files', VAULT_PATH);
-  await page.getByRole('button', {name: 'Import 3 notes'}).click();
-  await page.getByRole('button', {name: 'Done'}).click();
+  await pressButton(page, 'Import 3 notes');
+  await pressButton(page, 'Done');
 
   await expect(page.getByRole('button', {name: 'Isolde Marsh'})).toBeVisible();
   expect(await api.listRecords('links')).toHaveLength(2);

@@ -1,12 +1,9 @@
 import createEveryRecordType from '../__tests__/settings/createEveryRecordType';
 import getExportSchemaErrors from '../__tests__/settings/getExportSchemaErrors';
+import {chooseJsonFile, downloadExport} from './support/fileActions';
 import {expect, test} from './support/fixtures';
+import {pressButton} from './support/pageActions';
 import runDjangoShell from './support/runDjangoShell';
-import {
-  chooseJsonFile,
-  clickButton,
-  downloadExport,
-} from './support/settingsActions';
 
 const countOwnedRows = profileId =>
   runDjangoShell(`
@@ -18,14 +15,14 @@ for relation in Profile._meta.get_fields(include_hidden=True):
 print(row_count)`);
 
 const deleteAllData = async page => {
-  await clickButton(page, 'Delete all my data');
+  await pressButton(page, 'Delete all my data');
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
-  await clickButton(page, 'Delete everything');
+  await pressButton(page, 'Delete everything');
 };
 
 test.beforeEach(async ({app, page}) => {
   await app.open(createEveryRecordType());
-  await clickButton(page, 'Settings');
+  await pressButton(page, 'Settings');
 });
 
 test('acceptance check 9: the export is valid and contains every record', async ({
@@ -55,9 +52,9 @@ test('acceptance check 11: feedback of five characters is confirmed and stored',
   api,
   page,
 }) => {
-  await clickButton(page, 'Send feedback');
+  await pressButton(page, 'Send feedback');
   await page.getByLabel('Your message').fill('Hello');
-  await clickButton(page, 'Send');
+  await pressButton(page, 'Send');
 
   await expect(page.getByText('Feedback sent. Thank you!')).toBeVisible();
   expect(
@@ -70,7 +67,7 @@ test('acceptance check 11: feedback of five characters is confirmed and stored',
 test('acceptance check 12: Send stays disabled for empty feedback', async ({
   page,
 }) => {
-  await clickButton(page, 'Send feedback');
+  await pressButton(page, 'Send feedback');
 
   await expect(
     page.getByRole('button', {name: 'Send', exact: true}),
@@ -85,28 +82,28 @@ test('an offline export loads completely into a new profile', async ({
   const exportText = await downloadExport(page);
   await app.goOnline();
   await deleteAllData(page);
-  await clickButton(page, 'Start');
+  await pressButton(page, 'Start');
 
-  await clickButton(page, 'Settings');
-  await clickButton(page, 'Import');
-  await clickButton(page, /Plotlantern export/);
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Import');
+  await pressButton(page, /Plotlantern export/);
   await chooseJsonFile(page, 'Choose a file', exportText);
-  await clickButton(page, 'Import 11 entries');
+  await pressButton(page, 'Import 11 entries');
 
   await expect(page.getByText('11New')).toBeVisible();
 });
 
 test('the recovery code connects a second device', async ({browser, page}) => {
-  await clickButton(page, 'Recovery code');
-  await clickButton(page, 'Show my code');
-  await clickButton(page, 'Copy');
+  await pressButton(page, 'Recovery code');
+  await pressButton(page, 'Show my code');
+  await pressButton(page, 'Copy');
   const code = await page.evaluate('navigator.clipboard.readText()');
 
   const secondPage = await browser.newPage();
   await secondPage.goto('/');
-  await clickButton(secondPage, 'I have a recovery code');
+  await pressButton(secondPage, 'I have a recovery code');
   await secondPage.getByRole('textbox').fill(code);
-  await clickButton(secondPage, 'Connect this device');
+  await pressButton(secondPage, 'Connect this device');
 
   await expect(secondPage.getByText('The Salt Road')).toBeVisible();
   await secondPage.close();

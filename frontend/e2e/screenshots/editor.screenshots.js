@@ -1,5 +1,6 @@
+import {pressButton, pressRow, selectTab} from '../support/pageActions';
+import {stallRequests} from '../support/requestFaults';
 import {test} from '../support/screenshotFixtures';
-import {clickButton} from '../support/settingsActions';
 
 test('editor states', async ({api, app, capture, example, page, t}) => {
   const [localText, remoteText] = example.adventures.map(
@@ -7,16 +8,14 @@ test('editor states', async ({api, app, capture, example, page, t}) => {
   );
   await app.open();
   const [campaign] = await api.listRecords('campaigns');
-  await page.getByRole('button', {name: campaign.title}).click();
-  await clickButton(page, t('common.edit'));
+  await pressRow(page, campaign.title);
+  await pressButton(page, t('common.edit'));
   await page.getByLabel(t('campaigns.fields.description')).fill(localText);
 
-  await clickButton(page, t('common.close'));
+  await pressButton(page, t('common.close'));
   await capture('editor-discard-question');
-  await page
-    .getByRole('button', {name: t('editor.discard.keepForLater')})
-    .click();
-  await clickButton(page, t('common.edit'));
+  await pressRow(page, t('editor.discard.keepForLater'));
+  await pressButton(page, t('common.edit'));
   await capture('editor-restored');
 
   await app.goOffline();
@@ -27,15 +26,58 @@ test('editor states', async ({api, app, capture, example, page, t}) => {
     ...campaign,
     description: remoteText,
   });
-  await clickButton(page, t('common.save'));
+  await pressButton(page, t('common.save'));
   await page.getByText(t('editor.conflict.title')).waitFor();
   await capture('editor-conflict');
-  await clickButton(page, t('editor.keepEditing'));
+  await pressButton(page, t('editor.keepEditing'));
 
   await api.delete(`/campaigns/${campaign.id}`);
   await app.goOffline();
   await app.goOnline();
   await page.getByText(t('editor.deleted.notice')).waitFor();
-  await clickButton(page, t('common.save'));
+  await pressButton(page, t('common.save'));
   await capture('editor-deleted-elsewhere');
+});
+
+test('editor states of a new role', async ({
+  api,
+  app,
+  capture,
+  example,
+  page,
+  t,
+}) => {
+  const [{brief, name}] = example.roles;
+  await app.open();
+  const [scenario] = await api.listRecords('scenarios');
+  await selectTab(page, t('home.tabs.scenarios'));
+  await pressRow(page, scenario.title);
+  await pressButton(page, t('roles.addToCast'));
+  await pressButton(page, t('roles.new'));
+  await page.getByLabel(t('roles.fields.name'), {exact: true}).fill(name);
+
+  await api.delete(`/scenarios/${scenario.id}`);
+  await app.goOffline();
+  await app.goOnline();
+  await page.getByText(t('editor.deleted.parentNotice')).waitFor();
+  await capture('editor-parent-deleted');
+  await api.post(`/trash/${scenario.id}/restore`);
+  await app.goOffline();
+  await app.goOnline();
+
+  await stallRequests(page, '/roles');
+  await pressButton(page, t('common.save'));
+  await capture('editor-saving');
+  await pressButton(page, t('common.close'));
+  await pressButton(page, t('roles.addToCast'));
+  await pressButton(page, t('roles.new'));
+
+  await page.evaluate(() => {
+    window.IDBObjectStore.prototype.put = () => {
+      throw new Error('QuotaExceededError');
+    };
+  });
+  await page.getByLabel(t('roles.fields.brief'), {exact: true}).fill(brief);
+  await page.getByText(t('editor.storageFull')).waitFor();
+  await capture('editor-storage-full');
 });

@@ -1,40 +1,36 @@
+import {chooseJsonFile} from '../support/fileActions';
+import {pressButton, pressRow} from '../support/pageActions';
+import {failRequests, stallRequests} from '../support/requestFaults';
 import {test} from '../support/screenshotFixtures';
 import {API_URL} from '../support/servers';
-import {chooseJsonFile, clickButton} from '../support/settingsActions';
-
-const clickRow = (page, title) =>
-  page.getByRole('button', {name: title}).click();
-
-const failRequests = (page, path) =>
-  page.route(API_URL + path, route => route.abort());
 
 test('settings', async ({app, capture, page, t}) => {
   await app.open();
   await capture('settings-home-card');
-  await clickButton(page, t('home.settings'));
+  await pressButton(page, t('home.settings'));
   await capture('settings');
-  await clickRow(page, t('settings.language'));
+  await pressRow(page, t('settings.language'));
   await capture('settings-language');
-  await clickButton(page, t('common.closeSheet'));
+  await pressButton(page, t('common.closeSheet'));
 
-  await clickButton(page, t('settings.recovery.title'));
+  await pressButton(page, t('settings.recovery.title'));
   await capture('settings-recovery-code-hidden');
-  await clickButton(page, t('settings.recovery.reveal'));
+  await pressButton(page, t('settings.recovery.reveal'));
   await capture('settings-recovery-code');
-  await clickButton(page, t('common.back'));
+  await pressButton(page, t('common.back'));
 
-  await clickButton(page, t('settings.feedback.title'));
+  await pressButton(page, t('settings.feedback.title'));
   await capture('settings-feedback');
-  await clickButton(page, t('common.close'));
+  await pressButton(page, t('common.close'));
 
-  await clickButton(page, t('settings.deleteAll.title'));
+  await pressButton(page, t('settings.deleteAll.title'));
   await capture('settings-delete-all');
   await page.getByRole('textbox').fill('DELETE');
   await failRequests(page, '/me');
-  await clickButton(page, t('settings.deleteAll.confirm'));
+  await pressButton(page, t('settings.deleteAll.confirm'));
   await page.getByText(t('settings.deleteAll.failed')).waitFor();
   await capture('settings-delete-all-error');
-  await clickButton(page, t('common.close'));
+  await pressButton(page, t('common.close'));
 
   await app.goOffline();
   await capture('settings-offline');
@@ -43,10 +39,10 @@ test('settings', async ({app, capture, page, t}) => {
 test('import of an export', async ({app, capture, example, page, t}) => {
   const exportText = JSON.stringify(example);
   await app.open({libraryItems: example.libraryItems});
-  await clickButton(page, t('home.settings'));
-  await clickButton(page, t('settings.import.title'));
+  await pressButton(page, t('home.settings'));
+  await pressButton(page, t('settings.import.title'));
   await capture('settings-import-menu');
-  await clickRow(page, t('settings.import.json'));
+  await pressRow(page, t('settings.import.json'));
   await capture('settings-import-start');
   await chooseJsonFile(
     page,
@@ -61,19 +57,19 @@ test('import of an export', async ({app, capture, example, page, t}) => {
     await capture('settings-import-progress');
     await route.continue();
   });
-  await clickButton(page, /\d+/);
-  await page.getByText(t('settings.import.finished')).waitFor();
+  await pressButton(page, /\d+/);
+  await page.getByText(t('imports.result.title')).waitFor();
   await capture('settings-import-result');
 });
 
 test('recently deleted', async ({api, app, capture, page, t}) => {
   const reopenTrash = async () => {
-    await clickButton(page, t('common.back'));
-    await clickRow(page, t('trash.title'));
+    await pressButton(page, t('common.back'));
+    await pressRow(page, t('trash.title'));
   };
   await app.open();
-  await clickButton(page, t('home.settings'));
-  await clickRow(page, t('trash.title'));
+  await pressButton(page, t('home.settings'));
+  await pressRow(page, t('trash.title'));
   await capture('trash-empty');
 
   for (const entityType of ['roles', 'factions', 'plots', 'adventures']) {
@@ -82,10 +78,13 @@ test('recently deleted', async ({api, app, capture, page, t}) => {
   }
   await reopenTrash();
   await capture('trash');
-  await clickButton(page, t('trash.emptyNow'));
+  await pressButton(page, t('trash.emptyNow'));
   await capture('trash-confirmation');
-  await clickButton(page, t('common.cancel'));
+  await pressButton(page, t('common.cancel'));
 
+  await stallRequests(page, '/trash');
+  await reopenTrash();
+  await capture('trash-loading');
   await failRequests(page, '/trash');
   await reopenTrash();
   await capture('trash-error');
@@ -110,14 +109,14 @@ test('after the server lost the profile', async ({
   await page.getByText(t('backup.message')).scrollIntoViewIfNeeded();
   await capture('backup-first-launch');
 
-  await clickButton(page, t('session.haveRecoveryCode'));
+  await pressButton(page, t('session.haveRecoveryCode'));
   await capture('recovery-code-entry');
   await page.getByRole('textbox').fill(api.token);
-  await clickButton(page, t('settings.recovery.connect'));
+  await pressButton(page, t('settings.recovery.connect'));
   await capture('recovery-code-entry-error');
-  await clickButton(page, t('common.back'));
+  await pressButton(page, t('common.back'));
 
-  await clickButton(page, t('session.start'));
-  await clickButton(page, t('home.settings'));
+  await pressButton(page, t('session.start'));
+  await pressButton(page, t('home.settings'));
   await capture('backup-settings');
 });
