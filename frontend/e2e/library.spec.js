@@ -71,10 +71,8 @@ test('search finds the last word of a 50,000-character text after a save', async
   page,
   app,
 }) => {
-  const body = 'eel'.padStart(
-    50_000,
-    'The lake lies flat, and somewhere a bell tolls. \n\n',
-  );
+  const paragraph = `${'Somewhere a bell tolls. '.repeat(20)}\n\n`;
+  const body = 'eel'.padStart(50_000, paragraph);
   await app.open({
     libraryItems: [buildLibraryItem({type: 'npc', title: 'Mara Voss'})],
   });
