@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from apps.campaigns.models import Campaign
@@ -30,7 +31,9 @@ class CollectionMerger:
         self.stored_pairs = read_unique_pairs(model.objects.filter_live(revision.profile))
         self.used_pairs = set(self.stored_pairs.values())
 
-    def merge_records(self, imported_records: list[Record]) -> set[UUID]:
+    def merge_records(
+        self, imported_records: list[Record], stored_timestamps: dict[UUID, datetime]
+    ) -> set[UUID]:
         """Return the ids written. Orphans, duplicates and outdated records are not written."""
         records_by_id = {record.id: record for record in imported_records}
         owned_records = self.model.objects.filter(owner=self.revision.profile)
@@ -38,7 +41,10 @@ class CollectionMerger:
 
         accepted_records = []
         for record_id, imported_record in records_by_id.items():
-            record = _merge_record(imported_record, stored_records.get(record_id))
+            record: Record | None = imported_record
+            if stored_record := stored_records.get(record_id):
+                is_newer = imported_record.updated_at > stored_timestamps[record_id]
+                record = _merge_record(imported_record, stored_record, is_newer)
             if record and self._resolve_references(record) and self._claim_unique_pair(record):
                 accepted_records.append(record)
 
@@ -71,12 +77,8 @@ class CollectionMerger:
         return True
 
 
-def _merge_record(imported_record: Record, stored_record: Record | None) -> Record | None:
+def _merge_record(imported_record: Record, stored_record: Record, is_newer: bool) -> Record | None:
     """Return the live record to write, with the newer content, or None if there is no change."""
-    if stored_record is None:
-        return imported_record
-
-    is_newer = imported_record.updated_at > stored_record.updated_at
     if is_newer and _get_scenario_id(imported_record) == _get_scenario_id(stored_record):
         stored_record.set_values(imported_record.get_content_values())
         stored_record.updated_at = imported_record.updated_at

@@ -6,8 +6,6 @@ from functools import cache
 from typing import Any
 from uuid import UUID, uuid5
 
-from django.db.models import Q
-
 from apps.campaigns.services import reconcile_campaigns
 from apps.exports.documents import RecordsByModel, parse_export_document
 from apps.exports.merging import CollectionMerger
@@ -35,12 +33,18 @@ def import_document(profile: Profile, document: Any) -> ImportResult:
     check_role_counts(Counter(role["scenarioId"] for role in document.get("roles", [])).values())
     result = ImportResult()
     with begin_revision(profile) as revision:
-        owned_ids = _read_ids(Q(owner=profile))
+        # Read before the restore, which advances `updated_at` where it reapplies a reference.
+        owned_timestamps = {
+            model: dict(model.objects.filter(owner=profile).values_list("id", "updated_at"))
+            for model in RECORD_MODELS
+        }
+        owned_ids = {model: set(timestamps) for model, timestamps in owned_timestamps.items()}
         _map_ids(profile, collections, owned_ids)
         restored_ids = _restore_trash_entries(revision, collections)
 
         for model, records in collections.items():
-            changed_ids = CollectionMerger(revision, model).merge_records(records)
+            merger = CollectionMerger(revision, model)
+            changed_ids = merger.merge_records(records, owned_timestamps[model])
             changed_ids |= restored_ids[model] & {record.id for record in records}
             result.created_count += len(changed_ids - owned_ids[model])
             result.updated_count += len(changed_ids & owned_ids[model])
@@ -49,13 +53,6 @@ def import_document(profile: Profile, document: Any) -> ImportResult:
         reconcile_campaigns(revision)
         check_role_limit(profile)
     return result
-
-
-def _read_ids(condition: Q) -> IdsByModel:
-    return {
-        model: set(model.objects.filter(condition).values_list("id", flat=True))
-        for model in RECORD_MODELS
-    }
 
 
 def _map_ids(profile: Profile, collections: RecordsByModel, owned_ids: IdsByModel) -> None:
@@ -80,8 +77,7 @@ def _map_ids(profile: Profile, collections: RecordsByModel, owned_ids: IdsByMode
 
 def _restore_trash_entries(revision: Revision, collections: RecordsByModel) -> IdsByModel:
     """Restore each trash entry whose record is in the document. Return the restored ids."""
-    is_deleted = Q(owner=revision.profile, deleted_at__isnull=False)
-    deleted_ids = _read_ids(is_deleted)
+    deleted_ids = _read_deleted_ids(revision.profile)
     for model, records in collections.items():
         deletions = Deletion.objects.filter(
             entity_type=model.entity_type,
@@ -90,4 +86,12 @@ def _restore_trash_entries(revision: Revision, collections: RecordsByModel) -> I
         for deletion in deletions.order_by("-id"):
             if find_restore_conflict(deletion) is None:
                 restore_records(revision, deletion)
-    return {model: deleted_ids[model] - ids for model, ids in _read_ids(is_deleted).items()}
+    remaining_ids = _read_deleted_ids(revision.profile)
+    return {model: deleted_ids[model] - remaining_ids[model] for model in RECORD_MODELS}
+
+
+def _read_deleted_ids(profile: Profile) -> IdsByModel:
+    return {
+        model: set(model.objects.filter(deletion__owner=profile).values_list("id", flat=True))
+        for model in RECORD_MODELS
+    }

@@ -79,7 +79,7 @@ def build_cache_settings(redis_url: str) -> dict[str, Any]:
 DATA_UPLOAD_MAX_NUMBER_FILES = 5_000
 FILE_UPLOAD_MAX_MEMORY_SIZE = 21 * 1024 * 1024
 
-# Changing this value expires every sync cursor. Change it after each database restore.
+# Changing this value expires every sync cursor. docs/deployment.md says when to change it.
 SYNC_EPOCH: int = env.int("SYNC_EPOCH", default=1)
 
 RATE_LIMITS: dict[str, str] = {

@@ -2,6 +2,7 @@ from uuid import uuid4, uuid5
 
 import pytest
 
+from apps.scenarios.models import Role
 from tests.sample_records import ENTITY_TYPES, create_sample_records, describe_content
 
 FUTURE_TIMESTAMP = "2999-01-01T00:00:00.000Z"
@@ -82,6 +83,16 @@ def test_restored_record_keeps_text_that_is_newer_than_the_file(api_client, reco
     api_client.delete_record("roles", role)
 
     assert api_client.import_records({"roles": [records["roles"]]}) == {"updatedCount": 1}
+
+    assert api_client.list_records("roles") == [role]
+
+
+def test_newer_role_is_imported_although_its_faction_is_restored_first(api_client, records):
+    api_client.delete_record("factions", records["factions"])
+    Role.objects.update(updated_at="2001-01-01T00:00:00Z")
+    role = records["roles"] | {"goals": "From the file", "updatedAt": "2002-01-01T00:00:00.000Z"}
+
+    api_client.import_records({"factions": [records["factions"]], "roles": [role]})
 
     assert api_client.list_records("roles") == [role]
 
