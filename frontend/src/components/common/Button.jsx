@@ -1,3 +1,4 @@
+import {StyleSheet, View} from 'react-native';
 import useStyles from '../../hooks/useStyles';
 import layout from '../../styles/base/layout';
 import buttonStyles from '../../styles/components/buttons';
@@ -27,11 +28,14 @@ const Button = ({
 }) => {
   const styles = useStyles(buttonStyles);
   const color = CONTENT_COLORS[variant];
+  // The content keeps its size under the spinner, so that the layout is stable.
+  const contentStyle = isLoading && styles.invisible;
   return (
     <Touchable
       label={label}
       aria-busy={isLoading}
-      isDisabled={isDisabled || isLoading}
+      isDisabled={isDisabled}
+      disabled={isDisabled || isLoading}
       style={[
         styles.button,
         styles[variant],
@@ -39,15 +43,21 @@ const Button = ({
         style,
       ]}
       {...touchableProps}>
-      {isLoading && <Spinner color={color} />}
-      {!isLoading && icon && <Icon name={icon} color={iconColor ?? color} />}
+      {icon && (
+        <Icon name={icon} color={iconColor ?? color} style={contentStyle} />
+      )}
       <AppText
         variant="rowTitle"
         color={color}
         isCentered
-        style={layout.shrink}>
+        style={[layout.shrink, contentStyle]}>
         {label}
       </AppText>
+      {isLoading && (
+        <View style={[StyleSheet.absoluteFill, layout.centered]}>
+          <Spinner color={color} />
+        </View>
+      )}
     </Touchable>
   );
 };

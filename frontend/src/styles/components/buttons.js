@@ -9,6 +9,7 @@ export const getFloatingButtonOffset = insets => ({
 export default createThemedStyles(colors => ({
   pressed: {opacity: 0.65},
   disabled: {opacity: 0.4},
+  invisible: {opacity: 0},
 
   button: {
     flexDirection: 'row',

@@ -1,19 +1,31 @@
 import {getSquareStyle, getSurfaceStyle} from '../base/surfaces';
+import {scaleWithText} from '../base/text';
 import createThemedStyles from '../createThemedStyles';
 import {radius, spacing} from '../tokens/spacing';
 
 export default createThemedStyles(colors => ({
-  row: {flexDirection: 'row', alignItems: 'center'},
+  // At large text sizes, a wide accessory wraps below the content.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   content: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    minWidth: scaleWithText(120),
     minHeight: 52,
     paddingHorizontal: 14,
     paddingVertical: 11,
   },
-  accessory: {marginLeft: -spacing.sm, paddingRight: spacing.sm},
+  accessory: {
+    marginLeft: -spacing.sm,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
 
   group: {...getSurfaceStyle(colors), overflow: 'hidden'},
   divider: {height: 1, backgroundColor: colors.border},

@@ -20,6 +20,7 @@ export const MAX_FONT_SCALE_BY_VARIANT = {
   display: 1.2,
   title: 1.5,
   heading: 1.6,
+  subheading: 1.7,
 };
 
 export const typography = {
