@@ -4,7 +4,12 @@ from uuid import UUID
 from django.db.models import QuerySet
 
 from apps.common.errors import ConflictError
-from apps.records.deletion import ClearedReference, move_to_parent_deletion
+from apps.records.deletion import (
+    ClearedIndexes,
+    ClearedReference,
+    move_to_parent_deletion,
+    read_cleared_indexes,
+)
 from apps.records.models import Deletion, Record
 from apps.records.references import get_record_models, get_references, read_unique_pairs
 from apps.records.revisions import Revision
@@ -36,14 +41,16 @@ def restore_records(revision: Revision, deletion: Deletion) -> None:
         records = model.objects.filter(deletion=deletion)
         if not records.exists():
             continue
-        for reference in get_references(model):
+        # A role takes precedence over its scenario, because its entry is purged first.
+        for reference in reversed(get_references(model)):
             if reference.is_parent:
                 orphans = records.filter(**{f"{reference.field_name}__deletion__isnull": False})
                 move_to_parent_deletion(revision, reference, orphans)
         _purge_duplicate_pairs(revision, records)
         revision.mark_restored(records)
-    _reapply_references(revision, deletion.cleared_references)
     deletion.delete()
+    if deletion.cleared_references:
+        _reapply_references(revision, deletion.cleared_references)
 
 
 def _purge_duplicate_pairs(revision: Revision, records: QuerySet[Record]) -> None:
@@ -57,6 +64,7 @@ def _purge_duplicate_pairs(revision: Revision, records: QuerySet[Record]) -> Non
 
 
 def _reapply_references(revision: Revision, cleared_references: list[ClearedReference]) -> None:
+    cleared_indexes = read_cleared_indexes(revision.profile)
     for model in RECORD_MODELS:
         references_by_record_id = defaultdict(list)
         for cleared in cleared_references:
@@ -68,17 +76,23 @@ def _reapply_references(revision: Revision, cleared_references: list[ClearedRefe
         for record in records:
             stored_values = record.get_content_values()
             for cleared in references_by_record_id[record.id]:
-                _reapply_reference(record, cleared)
+                _reapply_reference(record, cleared, cleared_indexes)
             if record.get_content_values() != stored_values:
                 changed_records.append(record)
         revision.save_records(changed_records)
 
 
-def _reapply_reference(record: Record, cleared: ClearedReference) -> None:
-    field_name, index = cleared["field_name"], cleared["index"]
+def _reapply_reference(
+    record: Record, cleared: ClearedReference, cleared_indexes: ClearedIndexes
+) -> None:
+    field_name = cleared["field_name"]
     target_id = UUID(cleared["target_id"])
     value = getattr(record, field_name)
     if value is None:
         setattr(record, field_name, target_id)
     elif isinstance(value, list) and target_id not in value:
+        missing_count = sum(
+            index < cleared["index"] for index in cleared_indexes[record.id, field_name]
+        )
+        index = cleared["index"] - missing_count
         setattr(record, field_name, [*value[:index], target_id, *value[index:]])

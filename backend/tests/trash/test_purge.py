@@ -48,5 +48,18 @@ def test_task_purges_the_entries_of_every_profile_after_30_days(api_client, othe
     assert [scenario.title for scenario in Scenario.objects.all()] == ["Recent"]
 
 
+def test_dependant_of_several_deleted_parents_is_purged_with_the_first(api_client, records):
+    cursor = api_client.get("/sync").json()["cursor"]
+    for entity_type in ("libraryItems", "roles", "scenarios"):
+        api_client.delete_record(entity_type, records[entity_type])
+    api_client.restore_record(records["libraryItems"])
+    Deletion.objects.filter(title="Edda").update(deleted_at=timezone.now() - timedelta(days=31))
+
+    purge_trash.apply(throw=True)
+
+    deleted_ids = api_client.get("/sync", {"cursor": cursor}).json()["deletedIds"]
+    assert deleted_ids["relationships"] == [records["relationships"]["id"]]
+
+
 def test_beat_schedules_the_task(settings):
     assert settings.CELERY_BEAT_SCHEDULE["purge-trash"]["task"] == purge_trash.name

@@ -1,3 +1,4 @@
+from itertools import permutations
 from unittest.mock import ANY
 from uuid import uuid4
 
@@ -72,6 +73,20 @@ def test_dependant_returns_with_its_last_deleted_parent(api_client, records, fir
 
     api_client.restore_record(records[last_type])
     assert api_client.list_records("plotParts") == [records["plotParts"]]
+
+
+@pytest.mark.parametrize("restore_order", ["".join(titles) for titles in permutations("ABD")])
+def test_adventures_return_to_their_index_in_any_restore_order(api_client, restore_order):
+    adventures = {title: api_client.create_record("adventures", title=title) for title in "ABCD"}
+    adventure_ids = [adventure["id"] for adventure in adventures.values()]
+    campaign = api_client.create_record("campaigns", title="Crown", adventureOrder=adventure_ids)
+    for title in "ADB":
+        api_client.delete_record("adventures", adventures[title])
+
+    for title in restore_order:
+        api_client.restore_record(adventures[title])
+
+    assert api_client.read_record("campaigns", campaign)["adventureOrder"] == adventure_ids
 
 
 def test_record_deleted_before_its_parent_stays_in_the_trash(api_client, records):
