@@ -1,4 +1,5 @@
 from collections import defaultdict
+from typing import Any
 from uuid import UUID, uuid4
 
 from apps.records.models import Record
@@ -11,18 +12,24 @@ CopyIds = defaultdict[type[Record], dict[UUID, UUID]]
 
 
 def duplicate_scenario(revision: Revision, scenario: Scenario, copy_id: UUID, title: str) -> None:
-    """Copy `scenario` with its dependants and without player names. Library items are shared."""
+    """Copy `scenario` with its dependants and without player names. Library items are shared.
+
+    A dependant keeps its `created_at`, by which the app orders plot parts and relationships.
+    """
     copy_ids: CopyIds = defaultdict(dict, {Scenario: {scenario.id: copy_id}})
     _add_dependant_ids(copy_ids, Scenario)
-    overrides: dict[type[Record], dict[str, str]] = {
-        Scenario: {"title": title},
+    overrides: dict[type[Record], dict[str, Any]] = {
+        Scenario: {"title": title, "created_at": revision.timestamp},
         Role: {"player_name": ""},
     }
-    revision.save_records(
-        _copy_record(original, copy_ids, overrides.get(model, {}))
-        for model in list(copy_ids)
-        for original in model.objects.filter(id__in=list(copy_ids[model]))
-    )
+    record_copies = []
+    for model in list(copy_ids):
+        originals = model.objects.filter(id__in=list(copy_ids[model]))
+        for original in originals.order_by("creation_index"):
+            record_copy = _copy_record(original, copy_ids)
+            record_copy.set_values({"updated_at": revision.timestamp, **overrides.get(model, {})})
+            record_copies.append(record_copy)
+    revision.save_records(record_copies, keep_timestamps=True)
 
 
 def _add_dependant_ids(copy_ids: CopyIds, parent_model: type[Record]) -> None:
@@ -34,10 +41,10 @@ def _add_dependant_ids(copy_ids: CopyIds, parent_model: type[Record]) -> None:
             _add_dependant_ids(copy_ids, reference.model)
 
 
-def _copy_record(original: Record, copy_ids: CopyIds, overrides: dict[str, str]) -> Record:
+def _copy_record(original: Record, copy_ids: CopyIds) -> Record:
     model = type(original)
-    record_copy = model(id=copy_ids[model][original.id])
-    record_copy.set_values(original.get_content_values() | overrides)
+    record_copy = model(id=copy_ids[model][original.id], created_at=original.created_at)
+    record_copy.set_values(original.get_content_values())
     for reference in get_references(model):
         target_copy_ids = copy_ids[reference.target_model]
         reference.set_ids(

@@ -29,6 +29,26 @@ def test_copy_is_complete_without_the_original(api_client, records):
     assert describe_content(api_client.export_records()) == original_content
 
 
+def test_copied_records_keep_their_order_of_creation(api_client, records):
+    scenario_id = records["scenarios"]["id"]
+    later_plot = api_client.create_record("plots", scenarioId=scenario_id, title="Arson")
+    first_plot = api_client.update_record("plots", records["plots"], organizerNotes="Edited last")
+
+    post_duplicate(api_client, records)
+
+    copies = api_client.export_records()["plots"][2:]
+    assert [(plot["title"], plot["createdAt"]) for plot in copies] == [
+        ("The Vote", first_plot["createdAt"]),
+        ("Arson", later_plot["createdAt"]),
+    ]
+
+
+def test_copy_of_the_scenario_is_newly_created(api_client, records):
+    scenario = read_body(post_duplicate(api_client, records), 201)
+
+    assert scenario["createdAt"] == scenario["updatedAt"] != records["scenarios"]["createdAt"]
+
+
 def test_only_the_original_keeps_its_player_names(api_client, records):
     post_duplicate(api_client, records)
 
