@@ -37,6 +37,15 @@ def test_single_line_break_is_kept(print_handout):
     assert page.extract_text().splitlines() == ["Letter", "Dear Mara,", "come home."]
 
 
+def test_quote_ends_at_the_first_line_without_its_marker(print_handout):
+    assert print_handout("> A bell\n> tolls\nA trap").get_fonts_by_text() == {
+        "Letter": "Fraunces-SemiBold",
+        "A bell": "Literata-Italic",
+        "tolls": "Literata-Italic",
+        "A trap": "Literata-Regular",
+    }
+
+
 def test_emphasis_selects_the_font(print_handout):
     assert print_handout("plain\n**bold**\n*italic*\n***both***").get_fonts_by_text() == {
         "Letter": "Fraunces-SemiBold",

@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass, replace
 
 from markdown_it import MarkdownIt
+from markdown_it.rules_block import StateBlock
 from markdown_it.tree import SyntaxTreeNode
 from reportlab.lib.styles import ParagraphStyle
 from reportlab.platypus import Flowable, Paragraph, Spacer
@@ -23,8 +24,21 @@ MAX_INDENT = 6 * LIST_INDENT
 # Indented text is prose, and "[label]: text" is not a hidden link definition. Inline Markdown is
 # parsed separately, for each block.
 DISABLED_RULES = ["code", "reference", "inline"]
-BLOCK_PARSER = MarkdownIt("js-default").disable(DISABLED_RULES)
-BLOCK_PARSER_WITHOUT_TABLES = MarkdownIt("js-default").disable([*DISABLED_RULES, "table"])
+
+
+def terminate_quote(state: StateBlock, start_line: int, end_line: int, is_silent: bool) -> bool:
+    """End a quote at the first line without ">". CommonMark would continue it."""
+    return is_silent and state.parentType == "blockquote"
+
+
+def create_block_parser(disabled_rules: list[str]) -> MarkdownIt:
+    parser = MarkdownIt("js-default").disable(disabled_rules)
+    parser.block.ruler.push("terminate_quote", terminate_quote, {"alt": ["blockquote"]})
+    return parser
+
+
+BLOCK_PARSER = create_block_parser(DISABLED_RULES)
+BLOCK_PARSER_WITHOUT_TABLES = create_block_parser([*DISABLED_RULES, "table"])
 
 
 @dataclass(frozen=True)
