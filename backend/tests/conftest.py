@@ -1,3 +1,5 @@
+import socket
+
 import pytest
 from django.core.cache import cache
 
@@ -31,6 +33,14 @@ def profile(api_client):
 def records(api_client):
     """One record of every type, by entity type."""
     return create_sample_records(api_client)
+
+
+@pytest.fixture
+def closed_port():
+    """A loopback port that is reserved and refuses connections."""
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind(("127.0.0.1", 0))
+        yield reserved_socket.getsockname()[1]
 
 
 @pytest.fixture

@@ -1,9 +1,9 @@
 from rest_framework.request import Request
 
-from apps.common.throttles import AddressThrottle
+from apps.common.throttles import FixedWindowThrottle
 
 
-class ServerDraftThrottle(AddressThrottle):
+class ServerDraftThrottle(FixedWindowThrottle):
     """One counter for all clients, because anyone can create more profiles."""
 
     scope = "server_drafts"

@@ -1,4 +1,4 @@
-from typing import Any
+from collections import OrderedDict
 
 from django.db import models
 from django_filters import rest_framework as filters
@@ -16,8 +16,10 @@ class CamelCaseFilterSet(filters.FilterSet):
     }
 
     @classmethod
-    def get_filters(cls) -> dict[str, Any]:
-        return {to_camel_case(name): value for name, value in super().get_filters().items()}
+    def get_filters(cls) -> OrderedDict[str, filters.Filter]:
+        return OrderedDict(
+            (to_camel_case(name), value) for name, value in super().get_filters().items()
+        )
 
 
 class FilterBackend(filters.DjangoFilterBackend):

@@ -14,8 +14,8 @@ if TYPE_CHECKING:
 logger = logging.getLogger(__name__)
 
 
-class AddressThrottle(SimpleRateThrottle):
-    """Counts requests per client address in fixed windows, and fails open without Redis.
+class FixedWindowThrottle(SimpleRateThrottle):
+    """Counts requests per `get_ident`, by default the client address. Fails open without Redis.
 
     The stock throttle rewrites a list of timestamps, which loses concurrent requests.
     """
@@ -45,7 +45,7 @@ class AddressThrottle(SimpleRateThrottle):
         return self.duration - self.timer() % self.duration
 
 
-class ProfileThrottle(AddressThrottle):
+class ProfileThrottle(FixedWindowThrottle):
     """Counts per profile, or per client address for a request without a token."""
 
     def get_ident(self, request: Request) -> str:
@@ -66,9 +66,9 @@ class FileThrottle(ProfileThrottle):
     scope = "files"
 
 
-class NewProfileThrottle(AddressThrottle):
+class NewProfileThrottle(FixedWindowThrottle):
     scope = "new_profiles"
 
 
-class AddressDraftThrottle(AddressThrottle):
+class AddressDraftThrottle(FixedWindowThrottle):
     scope = "address_drafts"

@@ -1,4 +1,3 @@
-import socket
 from threading import Thread
 
 import pytest
@@ -19,11 +18,3 @@ def model_server(settings):
         settings.DRAFT_GENERATOR_API_KEY = ""
         yield server
         server.shutdown()
-
-
-@pytest.fixture
-def closed_port():
-    """A loopback port that is reserved and refuses connections."""
-    with socket.socket() as reserved_socket:
-        reserved_socket.bind(("127.0.0.1", 0))
-        yield reserved_socket.getsockname()[1]

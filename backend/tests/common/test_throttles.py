@@ -1,9 +1,7 @@
-import socket
-
 import pytest
 from rest_framework.test import APIClient
 
-from apps.common.throttles import AddressThrottle
+from apps.common.throttles import FixedWindowThrottle
 from config.settings.base import build_cache_settings
 from tests.client import read_error
 
@@ -11,7 +9,7 @@ from tests.client import read_error
 @pytest.fixture(autouse=True)
 def _limit_every_scope_to_one_request(settings, monkeypatch, db):
     settings.RATE_LIMITS = dict.fromkeys(settings.RATE_LIMITS, "1/minute")
-    monkeypatch.setattr(AddressThrottle, "timer", lambda self: 45.0)
+    monkeypatch.setattr(FixedWindowThrottle, "timer", lambda self: 45.0)
 
 
 def start_session(**request_meta):
@@ -29,7 +27,7 @@ def test_request_above_the_limit_returns_429_until_the_window_ends(api_client):
 
 def test_limit_resets_in_the_next_window(api_client, monkeypatch):
     api_client.get("/me")
-    monkeypatch.setattr(AddressThrottle, "timer", lambda self: 60.0)
+    monkeypatch.setattr(FixedWindowThrottle, "timer", lambda self: 60.0)
 
     assert api_client.get("/me").status_code == 200
 
@@ -72,11 +70,8 @@ def test_only_the_forwarded_for_entry_of_the_trusted_proxy_counts(settings):
     assert start_session(HTTP_X_FORWARDED_FOR="192.0.2.2").status_code == 201
 
 
-def test_limits_fail_open_without_redis(api_client, settings):
-    with socket.socket() as refusing_socket:
-        refusing_socket.bind(("127.0.0.1", 0))
-        redis_url = f"redis://127.0.0.1:{refusing_socket.getsockname()[1]}"
-        settings.CACHES = {"default": build_cache_settings(redis_url)}
-        api_client.get("/me")
+def test_limits_fail_open_without_redis(api_client, settings, closed_port):
+    settings.CACHES = {"default": build_cache_settings(f"redis://127.0.0.1:{closed_port}")}
+    api_client.get("/me")
 
-        assert api_client.get("/me").status_code == 200
+    assert api_client.get("/me").status_code == 200
