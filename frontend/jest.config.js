@@ -23,6 +23,7 @@ module.exports = {
   setupFilesAfterEnv: [
     '<rootDir>/__tests__/support/mockNativeModules.js',
     '<rootDir>/__tests__/support/filterLibraryWarnings.js',
+    '<rootDir>/__tests__/support/unmountAfterEach.js',
   ],
   transform: {
     '\\.(jsx|mjs)$': 'babel-jest',
