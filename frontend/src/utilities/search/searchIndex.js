@@ -8,7 +8,7 @@ import {
 const groupsByRecordMap = new WeakMap();
 
 /** Library items are grouped by their own type, other records by entity type. */
-export const getRecordKind = (entityType, record) =>
+const getRecordKind = (entityType, record) =>
   entityType === 'libraryItems' ? record.type : entityType;
 
 // `fullText` starts with the normalized name.
