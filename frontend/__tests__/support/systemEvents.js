@@ -1,14 +1,16 @@
-import {setImmediate} from 'node:timers/promises';
+import {setImmediate, setTimeout} from 'node:timers/promises';
 import NetInfo from '@react-native-community/netinfo';
 import {act, screen} from '@testing-library/react-native';
 import {AppState, BackHandler, Modal} from 'react-native';
 
-/** Runs `action`, then waits for the promise chains and renders that it starts. */
-export const runAndFlush = action =>
-  act(async () => {
+/** Runs `action`, then waits for the promise chains, renders and zero-delay timers that it starts. */
+export const runAndFlush = async action => {
+  await act(async () => {
     action?.();
     await setImmediate();
   });
+  await act(() => setTimeout(0));
+};
 
 const addListener = (listeners, listener) => {
   listeners.add(listener);

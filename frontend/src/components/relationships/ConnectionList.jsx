@@ -1,8 +1,9 @@
-import {useDeferredValue, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import useConnectionList from '../../hooks/relationships/useConnectionList';
 import useItemSheet from '../../hooks/useItemSheet';
+import useTrailingValue from '../../hooks/useTrailingValue';
 import layout from '../../styles/base/layout';
 import GroupedRow from '../common/GroupedRow';
 import NoMatches from '../common/NoMatches';
@@ -18,7 +19,7 @@ const ConnectionList = ({roles, relationships}) => {
   const connections = useConnectionList(
     roles,
     relationships,
-    useDeferredValue(query),
+    useTrailingValue(query),
   );
   const {item: openConnection, openItem, sheetProps} = useItemSheet();
 

@@ -1,16 +1,17 @@
 import xor from 'lodash/xor';
-import {useDeferredValue, useMemo} from 'react';
+import {useMemo} from 'react';
 import runScenarioChecks from '../../utilities/checks/runScenarioChecks';
 import collectScenarioRecords from '../../utilities/collectScenarioRecords';
 import usePreference from '../usePreference';
 import useRecordMaps from '../useRecordMaps';
+import useTrailingValue from '../useTrailingValue';
 
 /**
  * Returns the result of runScenarioChecks and `toggleCheck(checkId)`. The checks
- * run in a deferred render, so the fields of the result are undefined at first.
+ * run in a second render, so the fields of the result are undefined at first.
  */
 const useScenarioChecks = scenarioId => {
-  const recordMaps = useDeferredValue(useRecordMaps(), null);
+  const recordMaps = useTrailingValue(useRecordMaps(), null);
   const [disabledCheckIds, setDisabledCheckIds] = usePreference(
     `disabledChecks:${scenarioId}`,
     [],

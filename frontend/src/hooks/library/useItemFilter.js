@@ -1,12 +1,13 @@
 import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
-import {useCallback, useDeferredValue, useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {
   filterItemsByTags,
   getTagsByFrequency,
 } from '../../utilities/library/itemTags';
 import {ITEM_TYPES} from '../../utilities/library/itemTypes';
 import filterRecords from '../../utilities/search/filterRecords';
+import useTrailingValue from '../useTrailingValue';
 
 const NO_FILTER = {query: '', type: null, tags: []};
 
@@ -16,7 +17,7 @@ const MAX_OFFERED_TAG_COUNT = 30;
 /** Filters library `items` by text, type and tags, keeping their order. */
 const useItemFilter = items => {
   const [filter, setFilter] = useState(NO_FILTER);
-  const {query, type, tags} = useDeferredValue(filter);
+  const {query, type, tags} = useTrailingValue(filter);
 
   const matchingItems = useMemo(() => {
     const typeItems = type ? items.filter(item => item.type === type) : items;

@@ -1,5 +1,5 @@
 import xor from 'lodash/xor';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {
   EMPTY_ROLE_FILTER,
   filterRoleGroups,
@@ -12,6 +12,7 @@ import {
 import {sortByTitle} from '../../utilities/sortRecords';
 import usePreference from '../usePreference';
 import useRecordsByField from '../useRecordsByField';
+import useTrailingValue from '../useTrailingValue';
 import useFactions from './useFactions';
 
 /** Holds a scenario's grouped roles, their filter and the collapsed groups. */
@@ -19,7 +20,7 @@ const useRoleList = scenarioId => {
   const roles = useRecordsByField('roles', 'scenarioId', scenarioId);
   const factions = useFactions(scenarioId);
   const [filter, setFilter] = useState(EMPTY_ROLE_FILTER);
-  const appliedFilter = useDeferredValue(filter);
+  const appliedFilter = useTrailingValue(filter);
   const isFiltered = isRoleFilterActive(appliedFilter);
 
   // Each new filter opens every group, and leaves the stored choice untouched.

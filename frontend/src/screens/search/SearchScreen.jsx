@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Notice from '../../components/common/Notice';
@@ -11,6 +11,7 @@ import SearchResults from '../../components/search/SearchResults';
 import SearchShortcuts from '../../components/search/SearchShortcuts';
 import useIndexedRecords from '../../hooks/search/useIndexedRecords';
 import useSyncStatus from '../../hooks/useSyncStatus';
+import useTrailingValue from '../../hooks/useTrailingValue';
 import layout from '../../styles/base/layout';
 import parseSearchQuery from '../../utilities/search/parseSearchQuery';
 
@@ -19,8 +20,8 @@ const SearchScreen = () => {
   const recordMaps = useIndexedRecords();
   const {isFirstSyncPending} = useSyncStatus();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const terms = useMemo(() => parseSearchQuery(deferredQuery), [deferredQuery]);
+  const appliedQuery = useTrailingValue(query);
+  const terms = useMemo(() => parseSearchQuery(appliedQuery), [appliedQuery]);
   const hasTerms = terms.length > 0;
 
   return (
