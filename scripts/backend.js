@@ -29,11 +29,13 @@ const runPython = (args, stdio) => {
 };
 
 /** Runs manage.py, and exits when it fails. */
-const runManageCommand = (...args) => {
-  if (!runPython(['manage.py', ...args], 'inherit')) {
+const runPythonOrExit = (...args) => {
+  if (!runPython(args, 'inherit')) {
     process.exit(1);
   }
 };
+
+const runManageCommand = (...args) => runPythonOrExit('manage.py', ...args);
 
 const prepareDatabase = () => {
   runManageCommand('create_database');
@@ -57,4 +59,5 @@ module.exports = {
   exitWithMessage,
   prepareDatabase,
   runManageCommand,
+  runPythonOrExit,
 };
