@@ -108,7 +108,7 @@ test('drop-out and player view', async ({page, app, t, example, capture}) => {
   await page.getByText(roleName, {exact: true}).click();
 
   await pressButton(page, t('common.moreActions'));
-  await pressButton(page, t('roles.dropOut'));
+  await pressButton(page, t('dropOut.title'));
   await expect(
     page.getByRole('heading', {name: t('dropOut.title')}),
   ).toBeVisible();

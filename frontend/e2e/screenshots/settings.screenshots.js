@@ -46,11 +46,11 @@ test('import of an export', async ({app, capture, example, page, t}) => {
   await capture('settings-import-start');
   await chooseJsonFile(
     page,
-    t('settings.import.choose'),
+    t('imports.spreadsheet.chooseFile'),
     exportText.slice(0, 500),
   );
   await capture('settings-import-error');
-  await chooseJsonFile(page, t('settings.import.choose'), exportText);
+  await chooseJsonFile(page, t('imports.spreadsheet.chooseFile'), exportText);
   await capture('settings-import-contents');
 
   await page.route(`${API_URL}/import`, async route => {

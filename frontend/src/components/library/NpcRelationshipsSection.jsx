@@ -47,7 +47,7 @@ const NpcRelationshipsSection = ({npcId}) => {
 
   return (
     <View style={layout.tightStack}>
-      <SectionHeader label={t('library.relationships')} />
+      <SectionHeader label={t('relationships.title')} />
       <ExpandableRowGroup
         items={sortByRecordTitle(relationships, getSourceRole)}
         renderItem={renderRow}

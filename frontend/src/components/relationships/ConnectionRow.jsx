@@ -45,7 +45,7 @@ const ConnectionRow = ({connection, hasSourceName = false, onPress}) => {
       }
       trailing={
         <>
-          {isNpc && <Badge label={t('relationships.npc')} />}
+          {isNpc && <Badge label={t('library.type.npc')} />}
           {isOrganizerOnly(connection) && (
             <View role="img" aria-label={t('common.visibility.organizer')}>
               <Icon name="lock" size={12} color="textHint" />

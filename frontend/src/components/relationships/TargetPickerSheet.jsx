@@ -41,7 +41,7 @@ const TargetPickerSheet = ({source, ...sheetProps}) => {
       <SegmentedControl
         options={[
           {value: 'roles', label: t('scenarios.tabs.roles')},
-          {value: 'libraryItems', label: t('relationships.picker.npcs')},
+          {value: 'libraryItems', label: t('library.tabs.npc')},
         ]}
         value={entityType}
         onChange={setEntityType}

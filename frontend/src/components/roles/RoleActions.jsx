@@ -37,7 +37,7 @@ const RoleActions = ({role}) => {
             onPress: factionSheet.openSheet,
           },
           {
-            label: t('roles.dropOut'),
+            label: t('dropOut.title'),
             icon: 'user-slash',
             onPress: () => navigation.push('RoleDropOut', {roleId}),
           },

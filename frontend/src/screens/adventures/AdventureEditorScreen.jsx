@@ -36,7 +36,7 @@ const AdventureEditorScreen = ({navigation, route}) => {
     <>
       <RecordEditor
         recordForm={recordForm}
-        title={adventureId ? t('adventures.edit') : t('adventures.new')}
+        title={adventureId ? t('adventures.edit') : t('home.new.adventures')}
         fieldLabels={fieldLabels}>
         <TextField
           control={control}

@@ -24,7 +24,7 @@ const CampaignEditorScreen = ({navigation, route}) => {
   return (
     <RecordEditor
       recordForm={recordForm}
-      title={campaignId ? t('campaigns.edit') : t('campaigns.new')}
+      title={campaignId ? t('campaigns.edit') : t('home.new.campaigns')}
       fieldLabels={fieldLabels}>
       <TextField
         control={recordForm.control}

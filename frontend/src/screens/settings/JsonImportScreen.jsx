@@ -26,7 +26,10 @@ const JsonImportScreen = () => {
             icon="file-import"
             title={t('settings.import.chooseTitle')}
             message={t('settings.import.chooseMessage')}>
-            <Button label={t('settings.import.choose')} onPress={chooseFile} />
+            <Button
+              label={t('imports.spreadsheet.chooseFile')}
+              onPress={chooseFile}
+            />
           </EmptyState>
         )}
         {selection && !result && (
