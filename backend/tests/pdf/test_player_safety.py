@@ -70,7 +70,7 @@ def marked_role(api_client, scenario, create_marked):
 @pytest.mark.usefixtures("marked_role")
 def test_player_sheet_holds_exactly_the_allowlist(print_scenario):
     assert print_scenario().text == (
-        "R CHARACTER SHEET Edda River Clan WHO YOU ARE You lead. WHERE YOU BELONG River Clan "
+        "R PLAYER SHEET Edda River Clan WHO YOU ARE You lead. WHERE YOU BELONG River Clan "
         "Wear blue. WHAT YOU KNOW You saw smoke. WHO YOU KNOW Mara Your aunt. Edda Page 1"
     )
 
@@ -146,7 +146,7 @@ def test_secret_faction_with_player_text_is_printed_below_the_banner(
 
     assert (
         print_scenario().text
-        == "CHARACTER SHEET Edda WHERE YOU BELONG Cult Secret faction Meet at dusk. Edda Page 1"
+        == "PLAYER SHEET Edda WHERE YOU BELONG Cult Secret faction Meet at dusk. Edda Page 1"
     )
 
 
