@@ -40,8 +40,9 @@ test('Home without records', async ({page, app, t, capture}) => {
   await capture('home-empty-adventures');
 });
 
-test('Home with an empty tab', async ({app, example, capture}) => {
+test('Home with an empty tab', async ({page, app, t, example, capture}) => {
   await app.open({scenarios: example.scenarios});
+  await selectTab(page, t('home.tabs.campaigns'));
   await capture('home-empty-tab');
 });
 

@@ -1,3 +1,4 @@
+import {getSmallPhoneStyle} from '../base/breakpoints';
 import {getSurfaceStyle} from '../base/surfaces';
 import {scaleWithText} from '../base/text';
 import createThemedStyles from '../createThemedStyles';
@@ -16,6 +17,12 @@ export default createThemedStyles(colors => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radius.button,
+    // An equal third would break a label such as "Beziehungen" mid-word.
+    ...getSmallPhoneStyle({
+      flexBasis: 'auto',
+      minWidth: scaleWithText(72),
+      paddingHorizontal: spacing.sm,
+    }),
   },
 
   coverCard: {gap: 0, padding: 0, overflow: 'hidden'},

@@ -1,3 +1,4 @@
+import {getSmallPhoneStyle} from '../base/breakpoints';
 import {getSquareStyle, getSurfaceStyle} from '../base/surfaces';
 import createThemedStyles from '../createThemedStyles';
 import {radius, sizes, spacing} from '../tokens/spacing';
@@ -40,6 +41,7 @@ export default createThemedStyles(colors => ({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xxl,
     paddingBottom: spacing.lg,
+    ...getSmallPhoneStyle({paddingHorizontal: 0, paddingTop: spacing.sm}),
   },
   emptyIllustration: {
     width: 160,
@@ -48,6 +50,7 @@ export default createThemedStyles(colors => ({
     borderRadius: radius.card,
     borderTopLeftRadius: 80,
     borderTopRightRadius: 80,
+    ...getSmallPhoneStyle({width: 112, height: 112, marginBottom: 0}),
   },
   emptyActions: {alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.sm},
 
@@ -85,6 +88,7 @@ export default createThemedStyles(colors => ({
     maxWidth: '90%',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
+    borderColor: colors.textHint,
     backgroundColor: colors.surfaceRaised,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },

@@ -32,7 +32,8 @@ export default createThemedStyles(colors => ({
   },
   tallInput: {minHeight: 140},
   focused: {borderColor: colors.accent},
-  invalid: {borderColor: colors.error},
+  // The focus border is red too, so the fill marks the error.
+  invalid: {borderColor: colors.error, backgroundColor: colors.accentContainer},
 
   searchField: {
     ...getSurfaceStyle(colors, radius.field),

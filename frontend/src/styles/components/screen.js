@@ -1,3 +1,4 @@
+import {getSmallPhoneStyle} from '../base/breakpoints';
 import createThemedStyles from '../createThemedStyles';
 import {sizes, spacing} from '../tokens/spacing';
 
@@ -17,8 +18,10 @@ export default createThemedStyles(colors => ({
     paddingHorizontal: sizes.screenMargin,
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
+    ...getSmallPhoneStyle({gap: spacing.xs}),
   },
   headerTitle: {flex: 1, marginLeft: spacing.xs},
+  headerTitleText: getSmallPhoneStyle({fontSize: 17, lineHeight: 22}),
   headerBanner: {
     marginHorizontal: sizes.screenMargin,
     marginBottom: spacing.md,
@@ -47,5 +50,6 @@ export default createThemedStyles(colors => ({
     marginHorizontal: -sizes.screenMargin,
     paddingHorizontal: sizes.screenMargin,
     paddingBottom: spacing.md,
+    backgroundColor: colors.coverShade,
   },
 }));

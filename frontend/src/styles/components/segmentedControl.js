@@ -1,3 +1,4 @@
+import {getSmallPhoneStyle} from '../base/breakpoints';
 import {getSurfaceStyle} from '../base/surfaces';
 import createThemedStyles from '../createThemedStyles';
 import {radius, sizes, spacing} from '../tokens/spacing';
@@ -16,7 +17,7 @@ export default createThemedStyles(colors => ({
   },
   // Four tabs with icons fit a screen of 320 points in every language.
   iconSegment: {paddingHorizontal: 3},
-  iconSegmentLabel: {fontSize: 12},
+  iconSegmentLabel: {fontSize: 12, ...getSmallPhoneStyle({fontSize: 11})},
   indicator: {
     position: 'absolute',
     top: spacing.xs,
@@ -24,5 +25,5 @@ export default createThemedStyles(colors => ({
     borderRadius: 10,
   },
   primary: {backgroundColor: colors.primary},
-  secondary: {backgroundColor: colors.surfaceRaised},
+  secondary: {backgroundColor: colors.border},
 }));

@@ -44,7 +44,7 @@ const createStarPath = getRandom => {
 
 /**
  * Computes a cover from `seed`, usually a record id. `overrides` may fix the
- * `hue`, the `silhouette` and the `moonOffset` to the left of the centre.
+ * `hue`, the `silhouette`, `moonY` and the `moonOffset` to the left of the centre.
  */
 const createCoverScene = (seed, overrides = {}) => {
   const getRandom = createRandomGenerator(seed);
@@ -57,7 +57,7 @@ const createCoverScene = (seed, overrides = {}) => {
     silhouette,
     moon: {
       x: SCENE_WIDTH / 2 - (overrides.moonOffset ?? getRandom(30, 56)),
-      y: getRandom(76, 84),
+      y: overrides.moonY ?? getRandom(76, 84),
       radius: getRandom(19, 24),
     },
     starsPath: times(STAR_COUNT, () => createStarPath(getRandom)).join(''),
@@ -71,7 +71,8 @@ const createCoverScene = (seed, overrides = {}) => {
 export const BRAND_SCENE = createCoverScene('plotlantern', {
   hue: 350,
   silhouette: 'mountains',
-  moonOffset: 54,
+  moonOffset: 40,
+  moonY: 54,
 });
 
 export default createCoverScene;

@@ -38,7 +38,8 @@ const HeaderBar = ({
             <AppText
               role="heading"
               variant="heading"
-              numberOfLines={titleLineCount}>
+              numberOfLines={titleLineCount}
+              style={styles.headerTitleText}>
               {title}
             </AppText>
           )}
