@@ -15,18 +15,14 @@ import LibraryItemRow from './LibraryItemRow';
  */
 const LibraryItemList = ({
   items,
+  filter,
+  onFilterChange,
   filterPlaceholder,
   filterAccessory,
   renderRowAccessory,
 }) => {
-  const {
-    filter,
-    matchingItems,
-    offeredTypes,
-    offeredTags,
-    updateFilter,
-    clearFilter,
-  } = useItemFilter(items);
+  const {matchingItems, offeredTypes, offeredTags, updateFilter, clearFilter} =
+    useItemFilter(items, filter, onFilterChange);
 
   const renderItem = useCallback(
     ({item, index}) => (

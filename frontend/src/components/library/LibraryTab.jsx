@@ -1,6 +1,7 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {EMPTY_ITEM_FILTER} from '../../hooks/library/useItemFilter';
 import usePreference from '../../hooks/usePreference';
 import useRecordsByField from '../../hooks/useRecordsByField';
 import layout from '../../styles/base/layout';
@@ -16,11 +17,17 @@ const LibraryTab = () => {
   const {t} = useTranslation();
   const [type, setType] = usePreference('libraryTab', 'npc');
   const [sortOrder, setSortOrder] = usePreference('librarySortOrder', 'title');
+  const [filter, setFilter] = useState(EMPTY_ITEM_FILTER);
   const items = useRecordsByField('libraryItems', 'type', type);
   const sortedItems = useMemo(
     () => sortRecords(items, sortOrder),
     [items, sortOrder],
   );
+
+  const changeType = selectedType => {
+    setType(selectedType);
+    setFilter(EMPTY_ITEM_FILTER);
+  };
 
   const typeOptions = ITEM_TYPES.map(value => ({
     value,
@@ -33,7 +40,7 @@ const LibraryTab = () => {
         <SegmentedControl
           options={typeOptions}
           value={type}
-          onChange={setType}
+          onChange={changeType}
         />
       </View>
       {items.length === 0 ? (
@@ -42,6 +49,8 @@ const LibraryTab = () => {
         <LibraryItemList
           key={type}
           items={sortedItems}
+          filter={filter}
+          onFilterChange={setFilter}
           filterPlaceholder={t(`library.filter.${type}`, {count: items.length})}
           filterAccessory={
             <LibraryMenuButton

@@ -13,7 +13,7 @@ import ItemPickerSheet from './ItemPickerSheet';
 import LibraryItemList from './LibraryItemList';
 
 /** The Library tab of a scenario: its linked items. */
-const ScenarioLibraryTab = ({scenarioId}) => {
+const ScenarioLibraryTab = ({scenarioId, filter, onFilterChange}) => {
   const {t} = useTranslation();
   const linkTarget = {targetType: 'scenario', targetId: scenarioId};
   const items = useLinkedItems(scenarioId);
@@ -51,6 +51,8 @@ const ScenarioLibraryTab = ({scenarioId}) => {
         <>
           <LibraryItemList
             items={items}
+            filter={filter}
+            onFilterChange={onFilterChange}
             filterPlaceholder={t('library.filter.linked', {
               count: items.length,
             })}

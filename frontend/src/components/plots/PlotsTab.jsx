@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import useRecordsByField from '../../hooks/useRecordsByField';
@@ -15,10 +15,9 @@ import ImportSpreadsheetButton from '../scenarios/ImportSpreadsheetButton';
 import TabEmptyState from '../scenarios/TabEmptyState';
 import PlotCard from './PlotCard';
 
-const PlotsTab = ({scenarioId}) => {
+const PlotsTab = ({scenarioId, query, onQueryChange}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const [query, setQuery] = useState('');
   const plots = useRecordsByField('plots', 'scenarioId', scenarioId);
   const matchingPlots = useMemo(
     () => sortByTitle(filterRecords('plots', plots, query)),
@@ -43,7 +42,7 @@ const PlotsTab = ({scenarioId}) => {
       <View style={layout.toolbar}>
         <SearchField
           value={query}
-          onChangeText={setQuery}
+          onChangeText={onQueryChange}
           placeholder={t('plots.search')}
         />
       </View>
@@ -63,7 +62,9 @@ const PlotsTab = ({scenarioId}) => {
             </View>
           )
         }
-        ListEmptyComponent={<NoMatches onClearFilters={() => setQuery('')} />}
+        ListEmptyComponent={
+          <NoMatches onClearFilters={() => onQueryChange('')} />
+        }
       />
       <FloatingButton label={t('plots.new')} onPress={createPlot} />
     </View>

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import useConnectionList from '../../hooks/relationships/useConnectionList';
@@ -13,9 +12,8 @@ import ConnectionRow from './ConnectionRow';
 import ConnectionSheet from './ConnectionSheet';
 
 /** The list view of the Relations tab: the relationships that involve `roles`. */
-const ConnectionList = ({roles, relationships}) => {
+const ConnectionList = ({roles, relationships, query, onQueryChange}) => {
   const {t} = useTranslation();
-  const [query, setQuery] = useState('');
   const connections = useConnectionList(
     roles,
     relationships,
@@ -28,7 +26,7 @@ const ConnectionList = ({roles, relationships}) => {
       <View style={layout.toolbar}>
         <SearchField
           value={query}
-          onChangeText={setQuery}
+          onChangeText={onQueryChange}
           placeholder={t('common.filterByName')}
         />
       </View>
@@ -37,7 +35,7 @@ const ConnectionList = ({roles, relationships}) => {
         keyExtractor={connection => connection.outgoing.id}
         ListEmptyComponent={
           <NoMatches
-            onClearFilters={query === '' ? undefined : () => setQuery('')}
+            onClearFilters={query === '' ? undefined : () => onQueryChange('')}
           />
         }
         renderItem={({item, index}) => (

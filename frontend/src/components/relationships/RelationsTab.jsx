@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {View} from 'react-native';
 import useFactionFilter from '../../hooks/relationships/useFactionFilter';
 import usePreference from '../../hooks/usePreference';
@@ -11,7 +10,7 @@ import NewRelationshipButton from './NewRelationshipButton';
 import RelationsEmptyState from './RelationsEmptyState';
 import RelationsToolbar from './RelationsToolbar';
 
-const RelationsTab = ({scenarioId}) => {
+const RelationsTab = ({scenarioId, filter, onFilterChange}) => {
   const roles = useRecordsByField('roles', 'scenarioId', scenarioId);
   const relationships = useRecordsByField(
     'relationships',
@@ -22,16 +21,19 @@ const RelationsTab = ({scenarioId}) => {
     'isRelationsListView',
     false,
   );
-  const [focusedRoleId, setFocusedRoleId] = useState();
-  const factionFilter = useFactionFilter(
+  const updateFilter = changes =>
+    onFilterChange(current => ({...current, ...changes}));
+  const factionFilter = useFactionFilter({
     scenarioId,
     roles,
-    !isListView && roles.length > MAX_OVERVIEW_ROLE_COUNT,
-  );
+    isSingleChoice: !isListView && roles.length > MAX_OVERVIEW_ROLE_COUNT,
+    requestedIds: filter.factionIds,
+    onChange: factionIds => updateFilter({factionIds}),
+  });
   const {filteredRoles} = factionFilter;
   const focusedRole = isListView
     ? undefined
-    : filteredRoles.find(role => role.id === focusedRoleId);
+    : filteredRoles.find(role => role.id === filter.focusedRoleId);
 
   if (roles.length === 0 || relationships.length === 0) {
     return <RelationsEmptyState scenarioId={scenarioId} roles={roles} />;
@@ -44,7 +46,12 @@ const RelationsTab = ({scenarioId}) => {
         onToggleView={() => setIsListView(!isListView)}
       />
       {isListView ? (
-        <ConnectionList roles={filteredRoles} relationships={relationships} />
+        <ConnectionList
+          roles={filteredRoles}
+          relationships={relationships}
+          query={filter.query}
+          onQueryChange={query => updateFilter({query})}
+        />
       ) : (
         <RelationsGraph
           // A new filter starts with a new viewport.
@@ -52,7 +59,7 @@ const RelationsTab = ({scenarioId}) => {
           roles={filteredRoles}
           relationships={relationships}
           focusedRole={focusedRole}
-          onFocusRole={setFocusedRoleId}
+          onFocusRole={focusedRoleId => updateFilter({focusedRoleId})}
         />
       )}
       <NewRelationshipButton

@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useMemo} from 'react';
 import {
   filterItemsByTags,
   getTagsByFrequency,
@@ -9,14 +9,13 @@ import {ITEM_TYPES} from '../../utilities/library/itemTypes';
 import filterRecords from '../../utilities/search/filterRecords';
 import useTrailingValue from '../useTrailingValue';
 
-const NO_FILTER = {query: '', type: null, tags: []};
+export const EMPTY_ITEM_FILTER = {query: '', type: null, tags: []};
 
 // A rarer tag is offered once typing or another tag has narrowed the list.
 const MAX_OFFERED_TAG_COUNT = 30;
 
 /** Filters library `items` by text, type and tags, keeping their order. */
-const useItemFilter = items => {
-  const [filter, setFilter] = useState(NO_FILTER);
+const useItemFilter = (items, filter, onFilterChange) => {
   const {query, type, tags} = useTrailingValue(filter);
 
   const matchingItems = useMemo(() => {
@@ -45,17 +44,16 @@ const useItemFilter = items => {
   }, [allTags, matchingItems, tags]);
 
   const updateFilter = useCallback(
-    changes => setFilter(current => ({...current, ...changes})),
-    [],
+    changes => onFilterChange(current => ({...current, ...changes})),
+    [onFilterChange],
   );
 
   return {
-    filter,
     matchingItems,
     offeredTypes,
     offeredTags,
     updateFilter,
-    clearFilter: () => setFilter(NO_FILTER),
+    clearFilter: () => onFilterChange(EMPTY_ITEM_FILTER),
   };
 };
 

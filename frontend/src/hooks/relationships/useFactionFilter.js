@@ -1,16 +1,21 @@
 import uniq from 'lodash/uniq';
 import xor from 'lodash/xor';
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {groupRolesByFaction} from '../../utilities/roles/roleGroups';
 import useFactions from '../scenarios/useFactions';
 
 /**
- * Filters `roles` by any number of factions, or by exactly one faction with
- * `isSingleChoice`. `groups` lists the role groups that have members.
+ * Filters `roles` by the factions in `requestedIds`, or by exactly one faction
+ * with `isSingleChoice`. `groups` lists the role groups that have members.
  */
-const useFactionFilter = (scenarioId, roles, isSingleChoice) => {
+const useFactionFilter = ({
+  scenarioId,
+  roles,
+  isSingleChoice,
+  requestedIds,
+  onChange,
+}) => {
   const factions = useFactions(scenarioId);
-  const [requestedIds, setRequestedIds] = useState([]);
 
   const groups = useMemo(
     () =>
@@ -33,7 +38,7 @@ const useFactionFilter = (scenarioId, roles, isSingleChoice) => {
 
   const selectedIds = selectedGroups.map(group => group.id);
   const toggleGroup = id =>
-    setRequestedIds(isSingleChoice ? [id] : xor(selectedIds, [id]));
+    onChange(isSingleChoice ? [id] : xor(selectedIds, [id]));
 
   return {groups, selectedIds, isSingleChoice, filteredRoles, toggleGroup};
 };
