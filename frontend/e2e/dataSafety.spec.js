@@ -34,6 +34,34 @@ test('a lost response to a save shows no conflict', async ({api, page}) => {
   ]);
 });
 
+test('a record that was deleted after a lost response to its POST can be saved as new', async ({
+  api,
+  page,
+}) => {
+  await pressButton(page, 'Create');
+  await pressButton(page, 'New campaign');
+  await page.getByLabel('Title').fill('Ashes');
+  await page.route(
+    `${API_URL}/campaigns`,
+    async route => {
+      const response = await route.fetch();
+      const {id} = await response.json();
+      await api.delete(`/campaigns/${id}`);
+      await route.abort();
+    },
+    {times: 1},
+  );
+
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Save as new');
+
+  await expect(page.getByText('Saved', {exact: true})).toBeVisible();
+  expect(await api.listRecords('campaigns')).toMatchObject([
+    {title: 'The Salt Road'},
+    {title: 'Ashes'},
+  ]);
+});
+
 test('an edit from a second device is overwritten after confirmation', async ({
   api,
   page,

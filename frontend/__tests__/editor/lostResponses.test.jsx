@@ -56,3 +56,46 @@ describe('a second save after lost responses', () => {
     expect(await screen.findByText('Theirs')).toBeOnTheScreen();
   });
 });
+
+describe('an editor that is reopened after the lost responses to its POST', () => {
+  const renderReopenedEditor = async () => {
+    const routes = [{name: 'CampaignEditor'}];
+    const app = await renderApp({routes});
+    await enterText('Title', 'Ashes');
+    await saveWithoutResponse(app, 'POST /campaigns');
+    await app.restartApp({routes});
+    await screen.findByText('Your unsaved text is back.');
+    return app;
+  };
+
+  it('creates no duplicate from the restored values', async () => {
+    const {server} = await renderReopenedEditor();
+
+    await pressButton('Save');
+
+    await screen.findByText('Saved');
+    expect(server.getRecords('campaigns')).toMatchObject([{title: 'Ashes'}]);
+  });
+
+  it('asks before it overwrites the created record with other values', async () => {
+    await renderReopenedEditor();
+
+    await saveAgain('Description', 'Revised');
+
+    expect(
+      await screen.findByRole('button', {name: 'Overwrite with mine'}),
+    ).toBeOnTheScreen();
+  });
+
+  it('creates a second record under another title', async () => {
+    const {server} = await renderReopenedEditor();
+
+    await saveAgain('Title', 'Embers');
+
+    await screen.findByText('Saved');
+    expect(server.getRecords('campaigns')).toMatchObject([
+      {title: 'Ashes'},
+      {title: 'Embers'},
+    ]);
+  });
+});

@@ -5,6 +5,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {showToast} from '../services/toastService';
+import createId from '../utilities/createId';
 import getFormKey from '../utilities/getFormKey';
 import {hasDeletedParent} from '../utilities/recordReferences';
 import usePersistedFormValues from './editor/usePersistedFormValues';
@@ -37,6 +38,8 @@ const useRecordForm = ({
   const showErrorToast = useErrorToast();
   const storedRecord = useRecord(entityType, recordId);
   const [loadedRecord, setLoadedRecord] = useState(storedRecord);
+  // Persisted with the values, so that a repeated save cannot create a duplicate.
+  const [newRecordId, setNewRecordId] = useState(createId);
   const isParentDeleted = useSelector(state =>
     hasDeletedParent(
       state.records,
@@ -63,19 +66,28 @@ const useRecordForm = ({
     setLoadedRecord(record);
     form.reset(values);
   };
+  const restoreEditor = unsavedForm => {
+    setNewRecordId(unsavedForm.newRecordId);
+    if (unsavedForm.loadedRecord) {
+      loadRecord(unsavedForm.loadedRecord);
+    }
+  };
   const {isRestored, clearPersistedValues} = usePersistedFormValues({
     form,
     formKey,
     loadedRecord,
-    onRestoreRecord: loadRecord,
+    newRecordId,
+    onRestore: restoreEditor,
   });
   const resetEditor = (record, values) => {
     loadRecord(record, values);
+    setNewRecordId(createId());
     clearPersistedValues();
   };
   const {prompt, saveRecord} = useSaveRecord({
     entityType,
     loadedRecord,
+    newRecordId,
     onReload: resetEditor,
   });
 

@@ -22,6 +22,16 @@ const getRecordPath = (entityType, id) =>
 
 /**
  * @param {string} entityType
+ * @param {string} id
+ * @returns {Promise<ApiRecord>}
+ */
+export const fetchRecord = async (entityType, id) => {
+  const {data} = await httpClient.get(getRecordPath(entityType, id));
+  return data;
+};
+
+/**
+ * @param {string} entityType
  * @param {Partial<ApiRecord>} record
  * @returns {Promise<ApiRecord>}
  */

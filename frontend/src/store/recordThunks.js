@@ -41,17 +41,25 @@ const saveRecord = (entityType, sendRequest) => dispatch =>
     }),
   );
 
-/** Creates a record and resolves to it. `values` may bring its own `id`. */
+/**
+ * Creates a record and resolves to it. `values` may bring its own `id`; that of
+ * a deleted record rejects with `not_found`.
+ */
 export const createRecord = (entityType, values) => {
   const record = {id: createId(), ...values};
   return saveRecord(entityType, async () => {
     try {
       return await recordService.postRecord(entityType, record);
     } catch (error) {
-      const currentRecord = error.body?.currentRecord;
-      const isAlreadyCreated =
-        currentRecord && hasValues(currentRecord, values);
-      if (!isAlreadyCreated) {
+      if (!error.body?.currentRecord) {
+        throw error;
+      }
+      // The record in the error body does not tell whether it is deleted.
+      const currentRecord = await recordService.fetchRecord(
+        entityType,
+        record.id,
+      );
+      if (!hasValues(currentRecord, values)) {
         throw error;
       }
       return currentRecord;

@@ -27,23 +27,23 @@ const writeUnsavedForm = (formKey, unsavedForm) =>
  * @param {import('react-hook-form').UseFormReturn} options.form
  * @param {string} options.formKey
  * @param {object} [options.loadedRecord] Stored together with the values.
- * @param {(loadedRecord: object) => void} [options.onRestoreRecord] Receives
- *   the stored `loadedRecord` before the values are restored.
+ * @param {string} [options.newRecordId] Stored together with the values.
+ * @param {(unsavedForm: object) => void} [options.onRestore] Receives the
+ *   stored entry before the values are restored.
  */
 const usePersistedFormValues = ({
   form,
   formKey,
   loadedRecord,
-  onRestoreRecord,
+  newRecordId,
+  onRestore,
 }) => {
   const {subscribe} = form;
   const dispatch = useDispatch();
   const [isRestored, setIsRestored] = useState(false);
 
   const restoreValues = useEffectEvent(unsavedForm => {
-    if (unsavedForm.loadedRecord) {
-      onRestoreRecord(unsavedForm.loadedRecord);
-    }
+    onRestore?.(unsavedForm);
     form.reset(
       {...form.getValues(), ...unsavedForm.changes},
       {keepDefaultValues: true},
@@ -55,7 +55,7 @@ const usePersistedFormValues = ({
     const changes = getChangedValues(defaultValues, values);
     dispatch(
       attemptStorageWrite(() =>
-        writeUnsavedForm(formKey, {changes, loadedRecord}),
+        writeUnsavedForm(formKey, {changes, loadedRecord, newRecordId}),
       ),
     );
   });

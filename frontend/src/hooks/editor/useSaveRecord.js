@@ -9,6 +9,7 @@ import createId from '../../utilities/createId';
 import {
   findConflictingFields,
   getChangedValues,
+  hasValues,
 } from '../../utilities/recordChanges';
 import {clearDeletedReferences} from '../../utilities/recordReferences';
 
@@ -23,6 +24,9 @@ const findConflicts = (baseRecord, currentRecord, changes) =>
     changes,
   );
 
+const hasSameTitle = (record, values) =>
+  hasValues(record, pick(values, ['name', 'title']));
+
 /**
  * Writes form values to the server. When the user must decide how to go on,
  * the save waits and `prompt`, with `isOpen` set, describes the question:
@@ -30,12 +34,10 @@ const findConflicts = (baseRecord, currentRecord, changes) =>
  *   with 'overwrite', 'reload' or 'cancel';
  * - `{type: 'deleted', answer}`, answered with 'saveAsNew' or 'cancel'.
  */
-const useSaveRecord = ({entityType, loadedRecord, onReload}) => {
+const useSaveRecord = ({entityType, loadedRecord, newRecordId, onReload}) => {
   const {dispatch, getState} = useStore();
   const navigation = useNavigation();
   const [prompt, setPrompt] = useState(null);
-  // Kept until a save succeeds, so that saving again cannot create a duplicate.
-  const newRecordId = useRef(null);
   // The changes of each save that got no response and may have been applied.
   const unconfirmedSaves = useRef([]);
 
@@ -59,10 +61,7 @@ const useSaveRecord = ({entityType, loadedRecord, onReload}) => {
         updateRecord(entityType, baseRecord.id, changes, baseRecord),
       );
     }
-    newRecordId.current ??= createId();
-    return dispatch(
-      createRecord(entityType, {...changes, id: newRecordId.current}),
-    );
+    return dispatch(createRecord(entityType, {id: newRecordId, ...changes}));
   };
 
   const resolveConflict = async (baseRecord, currentRecord, changes) => {
@@ -80,25 +79,34 @@ const useSaveRecord = ({entityType, loadedRecord, onReload}) => {
 
   const resolveDeletion = async (baseRecord, changes) => {
     const choice = await askUser({type: 'deleted'});
-    return choice === 'saveAsNew'
-      ? saveChanges(null, {...omit(baseRecord, FIELDS_NOT_COPIED), ...changes})
-      : null;
+    // Without `baseRecord`, the deleted record is the one with `newRecordId`.
+    const id = baseRecord ? newRecordId : createId();
+    const values = {...omit(baseRecord, FIELDS_NOT_COPIED), ...changes, id};
+    return choice === 'saveAsNew' ? saveChanges(null, values) : null;
   };
 
   const saveChanges = async (baseRecord, changes) => {
     try {
       const record = await sendValues(baseRecord, changes);
-      newRecordId.current = null;
       unconfirmedSaves.current = [];
       return record;
     } catch (error) {
       if (error.isConnectionFailure) {
         unconfirmedSaves.current.push(changes);
       }
+      const currentRecord = error.body?.currentRecord;
+      // Restored values were already saved, and the user retyped them as another record.
+      if (
+        !baseRecord &&
+        currentRecord &&
+        !hasSameTitle(currentRecord, changes)
+      ) {
+        return saveChanges(null, {...changes, id: createId()});
+      }
       // An editor that was closed during the request cannot show a prompt.
       const canPrompt = navigation.isFocused();
-      if (canPrompt && error.body?.currentRecord) {
-        return resolveConflict(baseRecord, error.body.currentRecord, changes);
+      if (canPrompt && currentRecord) {
+        return resolveConflict(baseRecord, currentRecord, changes);
       }
       if (canPrompt && error.code === 'not_found') {
         return resolveDeletion(baseRecord, changes);
@@ -109,7 +117,7 @@ const useSaveRecord = ({entityType, loadedRecord, onReload}) => {
 
   /** Returns the store's record if it is the result of an unconfirmed save. */
   const findUnconfirmedRecord = () => {
-    const id = loadedRecord?.id ?? newRecordId.current;
+    const id = loadedRecord?.id ?? newRecordId;
     const storedRecord = selectRecord(getState(), entityType, id);
     const isApplied = changes =>
       findConflicts(loadedRecord, storedRecord, changes).length === 0;

@@ -7,6 +7,7 @@ const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
  * @typedef {object} UnsavedForm
  * @property {object} changes The edited values, by field name.
  * @property {object} [loadedRecord] The record that the edit started from.
+ * @property {string} [newRecordId] The id with which a save creates the record.
  */
 
 /** @returns {Promise<UnsavedForm | null>} */
