@@ -61,6 +61,16 @@ describe('a record changed on a second device', () => {
     ]);
   });
 
+  it('offers keeping both changes as the primary action', async () => {
+    await saveAfterRemoteEdit({title: 'Ashes'});
+
+    await screen.findByText('Keep both changes');
+
+    expect(
+      screen.UNSAFE_getByProps({label: 'Keep both changes'}).props.variant,
+    ).toBe('primary');
+  });
+
   it('saves without a question after a side effect on the adventure order', async () => {
     const adventure = buildAdventure({
       campaignId: campaign.id,

@@ -11,6 +11,7 @@ const ConflictSheet = ({recordForm, fieldLabels}) => {
   const {formatDateTime} = useDateFormat();
   const {answer, changes, currentRecord, fieldNames, isOpen} =
     recordForm.prompt;
+  // Without an overlap, keeping both loses no text, so it is the primary action.
   const hasOverlap = fieldNames.some(fieldName => fieldName in changes);
 
   return (
@@ -21,11 +22,12 @@ const ConflictSheet = ({recordForm, fieldLabels}) => {
       footer={
         <>
           <Button
+            variant={hasOverlap ? 'primary' : 'secondary'}
             label={t('editor.conflict.reload')}
             onPress={() => answer('reload')}
           />
           <Button
-            variant="secondary"
+            variant={hasOverlap ? 'secondary' : 'primary'}
             label={
               hasOverlap
                 ? t('editor.conflict.overwrite')
