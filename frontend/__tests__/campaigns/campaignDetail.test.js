@@ -1,5 +1,11 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
+import {RefreshControl} from 'react-native-gesture-handler';
 import {buildAdventure, buildCampaign} from '../support/recordBuilders';
 import renderApp from '../support/renderApp';
 import {runAndFlush} from '../support/systemEvents';
@@ -195,4 +201,16 @@ describe('deletion', () => {
     await waitFor(() => expect(server.getRecords('campaigns')).toEqual([]));
     expect(getStoredKinds(server)).toEqual(expectedKinds);
   });
+});
+
+it('loads a change from a second device on pull to refresh', async () => {
+  const {server} = await renderCampaign();
+  server.updateRecord(parts[0].id, {title: 'Barge'});
+  const refreshControl = within(
+    screen.UNSAFE_getByType(DraggableFlatList),
+  ).UNSAFE_getByType(RefreshControl);
+
+  await runAndFlush(() => fireEvent(refreshControl, 'refresh'));
+
+  expect(await screen.findByText('Barge')).toBeOnTheScreen();
 });

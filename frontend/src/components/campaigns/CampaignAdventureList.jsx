@@ -51,6 +51,7 @@ const CampaignAdventureList = ({campaign, adventures, onMove, onUnlink}) => {
       getRowProps={getRowProps}
       getExtraActions={getExtraActions}
       onMove={onMove}
+      isRefreshable
       ListHeaderComponent={
         <View style={layout.listHeader}>
           <CoverHero

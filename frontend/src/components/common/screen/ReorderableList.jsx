@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import DraggableFlatList, {
   ScaleDecorator,
 } from 'react-native-draggable-flatlist';
+import {RefreshControl} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import ScrollOffsetContext from '../../../context/ScrollOffsetContext';
 import useDialogs from '../../../hooks/useDialogs';
@@ -14,6 +15,7 @@ import layout from '../../../styles/base/layout';
 import rowStyles from '../../../styles/components/rows';
 import IconButton from '../IconButton';
 import ListRow from '../ListRow';
+import SyncRefreshControl from './SyncRefreshControl';
 
 // Above the platforms' touch slop, so that scrolling and swipe back win over a
 // drag that no long press has started.
@@ -31,6 +33,7 @@ const ReorderableList = ({
   getRowProps,
   getExtraActions = () => [],
   onMove,
+  isRefreshable = false,
   ...listProps
 }) => {
   const {t} = useTranslation();
@@ -105,6 +108,14 @@ const ReorderableList = ({
       onRelease={() => setIsDragging(false)}
       onDragEnd={({from, to}) => from !== to && onMove(from, to)}
       onScrollOffsetChange={reportScrollOffset}
+      refreshControl={
+        isRefreshable ? (
+          <SyncRefreshControl
+            ControlComponent={RefreshControl}
+            enabled={!isDragging}
+          />
+        ) : undefined
+      }
       containerStyle={layout.fill}
       style={layout.fill}
       contentContainerStyle={getScrollContentStyle(insets)}

@@ -3,8 +3,14 @@ import {RefreshControl} from 'react-native';
 import useSyncStatus from '../../../hooks/useSyncStatus';
 import useTheme from '../../../hooks/useTheme';
 
-/** Pull to sync. On Android the scroll view passes itself in `controlProps`. */
-const SyncRefreshControl = controlProps => {
+/**
+ * Pull to sync. On Android the scroll view passes itself in `controlProps`. A list
+ * from react-native-gesture-handler needs that library's `ControlComponent`.
+ */
+const SyncRefreshControl = ({
+  ControlComponent = RefreshControl,
+  ...controlProps
+}) => {
   const {colors} = useTheme();
   const {refresh} = useSyncStatus();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -16,7 +22,7 @@ const SyncRefreshControl = controlProps => {
   };
 
   return (
-    <RefreshControl
+    <ControlComponent
       refreshing={isRefreshing}
       onRefresh={handleRefresh}
       tintColor={colors.accent}
