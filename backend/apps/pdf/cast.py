@@ -81,7 +81,8 @@ def load_cast(
 
 def add_plot_parts(members_by_role_id: dict[UUID, CastMember]) -> None:
     parts = PlotPart.objects.filter(role__in=list(members_by_role_id), deleted_at=None)
-    for part in parts.prefetch_related("plot").order_by("creation_index"):
+    parts = parts.prefetch_related("plot").order_by("creation_index")
+    for part in sorted(parts, key=lambda part: get_sort_key(part.plot.title)):
         members_by_role_id[part.role_id].plot_parts.append(part)
 
 

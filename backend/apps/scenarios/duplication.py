@@ -14,7 +14,7 @@ CopyIds = defaultdict[type[Record], dict[UUID, UUID]]
 def duplicate_scenario(revision: Revision, scenario: Scenario, copy_id: UUID, title: str) -> None:
     """Copy `scenario` with its dependants and without player names. Library items are shared.
 
-    A dependant keeps its `created_at`, by which the app orders plot parts and relationships.
+    A dependant keeps its `created_at`.
     """
     copy_ids: CopyIds = defaultdict(dict, {Scenario: {scenario.id: copy_id}})
     _add_dependant_ids(copy_ids, Scenario)

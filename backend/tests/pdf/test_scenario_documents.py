@@ -1,4 +1,3 @@
-from uuid import uuid4
 
 import pytest
 
@@ -50,18 +49,15 @@ def test_role_id_selects_one_role(create_in_scenario, print_scenario):
     assert list_bookmarks(print_scenario(roleId=edda["id"])) == ["Edda"]
 
 
-def test_imported_plot_parts_keep_the_order_of_the_file(
-    api_client, create_in_scenario, print_scenario
-):
+def test_plot_parts_are_sorted_by_plot_title(api_client, create_in_scenario, print_scenario):
     role = create_in_scenario("roles", name="Edda")
-    plots = [create_in_scenario("plots", title=title) for title in "QWERTY"]
-    parts = [
-        {"id": uuid4(), "plotId": plot["id"], "roleId": role["id"], "playerText": plot["title"]}
-        for plot in plots
-    ]
-    api_client.import_records({"plotParts": parts})
+    for title in "QWERTY":
+        plot = create_in_scenario("plots", title=title)
+        api_client.create_record(
+            "plotParts", plotId=plot["id"], roleId=role["id"], playerText=title
+        )
 
-    assert "Q W E R T Y" in print_scenario().text
+    assert "E Q R T W Y" in print_scenario().text
 
 
 def test_sheet_of_25000_characters_loses_no_word(create_in_scenario, print_scenario):

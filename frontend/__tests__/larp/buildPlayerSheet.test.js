@@ -14,6 +14,10 @@ const buildRecordMaps = records =>
       roles: [],
       factions: [],
       libraryItems: [],
+      plots: [
+        {id: 'murder', title: 'The murder'},
+        {id: 'wedding', title: 'The wedding'},
+      ],
       plotParts: [],
       relationships: [],
       ...records,
@@ -81,4 +85,36 @@ it.each([
     buildPlayerSheet(role, buildRecordMaps(), includedFieldNames)
       .optionalFields,
   ).toEqual(expected);
+});
+
+it('sorts plot parts by the title of their plot', () => {
+  const recordMaps = buildRecordMaps({
+    plots: [
+      {id: 'a', title: 'Wedding'},
+      {id: 'b', title: 'Murder'},
+    ],
+    plotParts: [
+      buildPlotPart('a', 'edda', 'You object.'),
+      buildPlotPart('b', 'edda', 'You did it.'),
+    ],
+  });
+
+  expect(
+    buildPlayerSheet(buildRole('edda'), recordMaps).plotParts,
+  ).toMatchObject([{playerText: 'You did it.'}, {playerText: 'You object.'}]);
+});
+
+it('sorts relationships by the name of their target', () => {
+  const recordMaps = buildRecordMaps({
+    roles: [buildRole('a', {name: 'Oren'})],
+    libraryItems: [{id: 'b', title: 'Émile'}],
+    relationships: [
+      buildRelationship('edda', 'a', {playerText: 'Your brother.'}),
+      buildNpcRelationship('edda', 'b', {playerText: 'He owes you.'}),
+    ],
+  });
+
+  expect(
+    buildPlayerSheet(buildRole('edda'), recordMaps).relationships,
+  ).toMatchObject([{name: 'Émile'}, {name: 'Oren'}]);
 });

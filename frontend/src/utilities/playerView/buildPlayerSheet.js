@@ -1,15 +1,10 @@
-import sortBy from 'lodash/sortBy';
 import {getRoleFactionIds} from '../factionMembership';
+import getRecordTitle from '../getRecordTitle';
 import hasText from '../hasText';
+import sortByRecordTitle from '../sortByRecordTitle';
 
 /** The role fields that a player gets only when the organizer selects them. */
 export const OPTIONAL_FIELD_NAMES = ['brief', 'goals', 'secrets'];
-
-const listWithPlayerText = records =>
-  sortBy(
-    records.filter(record => hasText(record.playerText)),
-    ['createdAt', 'id'],
-  );
 
 // The members of a secret faction without player text may not know of it.
 const isFactionKnown = faction =>
@@ -20,20 +15,21 @@ const isFactionKnown = faction =>
  * each value is copied by name, and no record is passed through.
  *
  * @param {object} role
- * @param {{roles, factions, libraryItems, plotParts, relationships}} recordMaps Records by id.
+ * @param {{roles, factions, libraryItems, plots, plotParts, relationships}} recordMaps Records by id.
  * @param {string[]} [includedFieldNames] A subset of OPTIONAL_FIELD_NAMES.
  */
 const buildPlayerSheet = (role, recordMaps, includedFieldNames = []) => {
   const plotParts = Object.values(recordMaps.plotParts).filter(
-    ({roleId}) => roleId === role.id,
+    ({roleId, playerText}) => roleId === role.id && hasText(playerText),
   );
   const relationships = Object.values(recordMaps.relationships).filter(
-    ({sourceRoleId}) => sourceRoleId === role.id,
+    ({sourceRoleId, playerText}) =>
+      sourceRoleId === role.id && hasText(playerText),
   );
-  const getTargetName = ({targetRoleId, targetNpcId}) =>
-    targetRoleId
-      ? recordMaps.roles[targetRoleId]?.name
-      : recordMaps.libraryItems[targetNpcId]?.title;
+  // A deleted plot or target leaves the store one sync before its dependants.
+  const getPlot = ({plotId}) => recordMaps.plots[plotId];
+  const getTarget = ({targetRoleId, targetNpcId}) =>
+    recordMaps.roles[targetRoleId] ?? recordMaps.libraryItems[targetNpcId];
 
   return {
     name: role.name,
@@ -46,13 +42,18 @@ const buildPlayerSheet = (role, recordMaps, includedFieldNames = []) => {
       .map(factionId => recordMaps.factions[factionId])
       .filter(faction => faction && isFactionKnown(faction))
       .map(({id, name, playerText}) => ({id, name, playerText})),
-    plotParts: listWithPlayerText(plotParts).map(({id, playerText}) => ({
-      id,
-      playerText,
-    })),
-    relationships: listWithPlayerText(relationships).map(relationship => ({
+    plotParts: sortByRecordTitle(plotParts.filter(getPlot), getPlot).map(
+      ({id, playerText}) => ({
+        id,
+        playerText,
+      }),
+    ),
+    relationships: sortByRecordTitle(
+      relationships.filter(getTarget),
+      getTarget,
+    ).map(relationship => ({
       id: relationship.id,
-      name: getTargetName(relationship),
+      name: getRecordTitle(getTarget(relationship)),
       playerText: relationship.playerText,
     })),
   };
