@@ -13,6 +13,7 @@ test('acceptance check 4: a dragged order of linked adventures survives reopenin
       buildAdventure({title: 'The Salt Road'}),
     ],
   });
+  await page.getByRole('tab', {name: 'Campaigns'}).click();
   await page.getByRole('button', {name: 'New campaign'}).click();
   await page.getByLabel('Title').fill('The Drowned Crown');
   await page.getByRole('button', {name: 'Save'}).click();

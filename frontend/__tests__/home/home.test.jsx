@@ -21,6 +21,12 @@ const getTitles = () =>
     .getAllByText(/Ashfall|Winter Court/)
     .map(element => element.props.children);
 
+it('opens on the first tab that has records', async () => {
+  await renderApp({records: {scenarios}});
+
+  expect(screen.getByRole('tab', {name: 'Scenarios'})).toBeSelected();
+});
+
 it('lists the last edited record first', async () => {
   await renderScenariosTab();
 
@@ -87,7 +93,9 @@ it('lists a scenario that was created from the "+" menu of another tab', async (
 });
 
 it('says only that a tab is empty when another tab has records', async () => {
-  await renderApp({records: {scenarios}});
+  const {user} = await renderApp({records: {scenarios}});
+
+  await user.press(screen.getByRole('tab', {name: 'Campaigns'}));
 
   expect(screen.getByText('No campaigns yet')).toBeOnTheScreen();
 });

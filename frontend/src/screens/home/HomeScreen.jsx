@@ -8,19 +8,17 @@ import HomeHeader from '../../components/home/HomeHeader';
 import HomeTabContent from '../../components/home/HomeTabContent';
 import SyncNotices from '../../components/home/SyncNotices';
 import SearchIndexer from '../../components/search/SearchIndexer';
-import useHomeTab from '../../hooks/home/useHomeTab';
+import useHomeTab, {HOME_TABS} from '../../hooks/home/useHomeTab';
 import useSheetState from '../../hooks/useSheetState';
 import layout from '../../styles/base/layout';
 import {recordIcons} from '../../styles/tokens/icons';
-
-const TABS = ['campaigns', 'adventures', 'scenarios', 'libraryItems'];
 
 const HomeScreen = () => {
   const {t} = useTranslation();
   const [activeTab, setActiveTab] = useHomeTab();
   const draftSheet = useSheetState();
 
-  const tabOptions = TABS.map(entityType => ({
+  const tabOptions = HOME_TABS.map(entityType => ({
     value: entityType,
     label: t(`home.tabs.${entityType}`),
     icon: recordIcons[entityType],
