@@ -15,6 +15,11 @@ export const getSideInsetStyle = insets => ({
   paddingRight: insets.right,
 });
 
+/** A cover that grew with its title would put the moon behind the text. */
+export const getCoverHeightStyle = insets => ({
+  maxHeight: insets.top + sizes.coverHeight,
+});
+
 /** The end of the content scrolls clear of the "+" button and the home bar. */
 export const getScrollContentStyle = insets => ({
   ...getBottomInsetStyle(insets, sizes.floatingButton + spacing.xl),

@@ -13,6 +13,7 @@ export const sizes = {
   screenMargin: 16,
   touchTarget: 44,
   headerHeight: 60,
+  coverHeight: 148,
   floatingButton: 58,
   rowIcon: 40,
   maxScreenWidth: 840,

@@ -1,12 +1,16 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import useStyles from '../../../hooks/useStyles';
-import {getTopInsetStyle} from '../../../styles/base/insets';
+import {
+  getCoverHeightStyle,
+  getTopInsetStyle,
+} from '../../../styles/base/insets';
 import layout from '../../../styles/base/layout';
 import screenStyles from '../../../styles/components/screen';
 import {sizes, spacing} from '../../../styles/tokens/spacing';
 import AppText from '../AppText';
 import OfflineBanner from '../OfflineBanner';
+import RecordTitle from '../RecordTitle';
 import Cover from './Cover';
 import CoverShade from './CoverShade';
 
@@ -21,17 +25,17 @@ const CoverHero = ({recordId, overline, title}) => {
           styles.hero,
           getTopInsetStyle(insets, sizes.headerHeight + spacing.xl),
         ]}>
-        <Cover recordId={recordId} style={StyleSheet.absoluteFill} />
-        <CoverShade />
+        <View style={[StyleSheet.absoluteFill, getCoverHeightStyle(insets)]}>
+          <Cover recordId={recordId} style={StyleSheet.absoluteFill} />
+          <CoverShade />
+        </View>
         <AppText
           variant="sectionLabel"
           color="onCoverHighlight"
           numberOfLines={2}>
           {overline}
         </AppText>
-        <AppText role="heading" variant="title" color="onCover">
-          {title}
-        </AppText>
+        <RecordTitle title={title} color="onCover" />
       </View>
       <OfflineBanner />
     </View>
