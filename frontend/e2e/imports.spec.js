@@ -12,8 +12,7 @@ const openScenario = async ({page, app}, roles = []) => {
 };
 
 const previewCast = async (page, file) => {
-  await pressButton(page, 'Add to the cast');
-  await pressButton(page.getByRole('dialog'), 'Import a spreadsheet');
+  await pressButton(page, 'Import a spreadsheet');
   await chooseFile(page, 'Choose a file', file);
 };
 
@@ -35,6 +34,7 @@ test('finds nothing to import in an exported cast', async ({page, app}) => {
     page.waitForEvent('download'),
     pressButton(page, 'Export cast as spreadsheet'),
   ]);
+  await pressButton(page, 'Add to the cast');
   await previewCast(page, await download.path());
 
   await expect(page.getByText('1 is already up to date.')).toBeVisible();

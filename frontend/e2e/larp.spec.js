@@ -10,12 +10,6 @@ const fillAndSave = async (page, valuesByLabel) => {
   await pressButton(page, 'Save');
 };
 
-const addRole = async (page, name) => {
-  await pressButton(page, 'Add to the cast');
-  await pressButton(page.getByRole('dialog'), 'New role');
-  await fillAndSave(page, {Name: name});
-};
-
 test('an organizer writes a small LARP and fixes a finding from Checks', async ({
   page,
   app,
@@ -27,8 +21,11 @@ test('an organizer writes a small LARP and fixes a finding from Checks', async (
     await selectTab(page, 'Scenarios');
     await pressButton(page, 'New scenario');
     await fillAndSave(page, {Title: 'Border Feud'});
-    await addRole(page, 'Edda');
-    await addRole(page, 'Oren');
+    await pressButton(page, 'New role');
+    await fillAndSave(page, {Name: 'Edda'});
+    await pressButton(page, 'Add to the cast');
+    await pressButton(sheet, 'New role');
+    await fillAndSave(page, {Name: 'Oren'});
   });
 
   await test.step('write a plot for both roles', async () => {

@@ -28,8 +28,7 @@ const records = {
 };
 
 const addFaction = async (page, name) => {
-  await pressButton(page, 'Add to the cast');
-  await pressButton(page.getByRole('dialog'), 'New faction');
+  await pressButton(page, 'New faction');
   await page.getByRole('textbox', {name: 'Name', exact: true}).fill(name);
   await pressButton(page, 'Save');
 };
@@ -60,6 +59,7 @@ test('acceptance check 2: three new roles appear under their faction', async ({
   await page.getByLabel('Title').fill('Border Feud');
   await pressButton(page, 'Save');
   await addFaction(page, 'River Clan');
+  await pressButton(page, 'Add to the cast');
   await addFaction(page, 'Hill Clan');
 
   await pressButton(page, 'Add the first role to River Clan');

@@ -1,4 +1,6 @@
 import {screen} from '@testing-library/react-native';
+import {buildScenario} from '../support/recordBuilders';
+import renderApp from '../support/renderApp';
 import {enterText, pressButton} from '../support/userActions';
 import {
   oren,
@@ -91,4 +93,30 @@ it('says so when the scenario is deleted on another device', async () => {
   await returnToForeground();
 
   expect(await screen.findByText('This has been deleted')).toBeOnTheScreen();
+});
+
+describe('a scenario without a cast', () => {
+  const renderEmptyScenario = playerCount =>
+    renderApp({
+      records: {scenarios: [buildScenario({id: scenarioId, playerCount})]},
+      routes: [SCENARIO_ROUTE],
+    });
+
+  it('has no floating button over the buttons of its empty state', async () => {
+    await renderEmptyScenario(4);
+
+    expect(screen.queryByRole('button', {name: 'Add to the cast'})).toBeNull();
+  });
+
+  it('compares the role count with the player count', async () => {
+    await renderEmptyScenario(4);
+
+    expect(screen.getByText('Roles / players')).toBeOnTheScreen();
+  });
+
+  it('omits a player count of 0', async () => {
+    await renderEmptyScenario(0);
+
+    expect(screen.queryByText('Roles / players')).toBeNull();
+  });
 });

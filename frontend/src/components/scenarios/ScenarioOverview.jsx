@@ -27,6 +27,7 @@ const ScenarioOverview = ({scenario, roleList, tabBar}) => {
   const duplicateSheet = useSheetState();
   // A query hides the summary, so that its matches stand above the keyboard.
   const isSummaryVisible = roleList.filter.query === '';
+  const hasCast = roleList.groups.length > 0;
 
   const header = (
     <View style={layout.listHeader}>
@@ -49,9 +50,7 @@ const ScenarioOverview = ({scenario, roleList, tabBar}) => {
           {tabBar}
         </>
       )}
-      {roleList.groups.length > 0 && (
-        <RoleListToolbar roleList={roleList} selection={selection} />
-      )}
+      {hasCast && <RoleListToolbar roleList={roleList} selection={selection} />}
     </View>
   );
 
@@ -74,7 +73,7 @@ const ScenarioOverview = ({scenario, roleList, tabBar}) => {
       {selection.isSelecting ? (
         <RoleSelectionBar scenarioId={scenario.id} selection={selection} />
       ) : (
-        <AddToCastButton scenarioId={scenario.id} />
+        hasCast && <AddToCastButton scenarioId={scenario.id} />
       )}
       <PrintSheet
         entityType="scenarios"

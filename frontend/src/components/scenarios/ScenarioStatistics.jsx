@@ -14,11 +14,15 @@ const ScenarioStatistics = ({scenario}) => {
   const {findingCount} = useScenarioChecks(scenario.id);
   return (
     <View style={layout.wrapRow}>
-      <StatCard
-        value={roles.length}
-        suffix={`/ ${scenario.playerCount}`}
-        label={t('scenarios.statistics.rolesAndPlayers')}
-      />
+      {scenario.playerCount === 0 ? (
+        <StatCard value={roles.length} label={t('scenarios.tabs.roles')} />
+      ) : (
+        <StatCard
+          value={roles.length}
+          suffix={`/ ${scenario.playerCount}`}
+          label={t('scenarios.statistics.rolesAndPlayers')}
+        />
+      )}
       <StatCard
         value={factions.length}
         label={t('scenarios.statistics.factions')}
