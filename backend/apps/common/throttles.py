@@ -32,17 +32,22 @@ class FixedWindowThrottle(SimpleRateThrottle):
         return f"throttle:{self.scope}:{self.get_ident(request)}:{window_index}"
 
     def allow_request(self, request: Request, view: "APIView") -> bool:
-        cache_key = self.get_cache_key(request, view)
         try:
-            # The key outlives its window, so that it cannot expire between these two calls.
-            self.cache.add(cache_key, 0, timeout=2 * self.duration)
-            return self.cache.incr(cache_key) <= self.num_requests
+            return self._increment_count(self.get_cache_key(request, view)) <= self.num_requests
         except RedisError:
             logger.warning("Redis is unreachable; rate limit %s is not enforced.", self.scope)
             return True
 
     def wait(self) -> float:
         return self.duration - self.timer() % self.duration
+
+    def _increment_count(self, cache_key: str) -> int:
+        try:
+            return self.cache.incr(cache_key)
+        except ValueError:  # The key is missing for the first request of a window.
+            # It outlives the window, so that it cannot expire between these two calls.
+            self.cache.add(cache_key, 0, timeout=2 * self.duration)
+            return self.cache.incr(cache_key)
 
 
 class ProfileThrottle(FixedWindowThrottle):

@@ -17,7 +17,7 @@ from apps.sync.cursors import SyncCursor
 from apps.sync.record_types import ENTITY_TYPES, RECORD_MODELS, RECORD_SERIALIZERS
 
 # A page is small enough for a phone to parse without blocking input.
-PAGE_ROW_COUNT = 1_000
+PAGE_ROW_COUNT = 2_000
 PAGE_TEXT_BYTES = 2 * MEGABYTE
 
 # PurgedRecord is last, so that a pass cannot miss a row that is purged while it runs.
@@ -66,32 +66,29 @@ class SyncPage:
         self.cursor.finish_pass()
 
     def _filter_pending_rows(self, table: type[Record | PurgedRecord]) -> QuerySet[Any]:
+        last_revision, last_id = self.cursor.last_revision, self.cursor.last_id
         return table.objects.filter(
-            self._build_after_cursor_filter(),
+            Q(revision__gt=last_revision) | Q(revision=last_revision, id__gt=last_id),
             owner=self.profile,
-            revision__gt=self.cursor.synced_revision,
-            revision__lte=self.cursor.target_revision,
+            revision__range=(self.cursor.synced_revision + 1, self.cursor.target_revision),
         ).order_by("revision", "id")
 
-    def _build_after_cursor_filter(self) -> Q:
-        revision, last_id = self.cursor.last_revision, self.cursor.last_id
-        return Q(revision__gt=revision) | Q(revision=revision, id__gt=last_id)
-
     def _add_records(self, records: QuerySet[Record]) -> None:
+        """Read the sizes first, so that no text is read that does not fit the page."""
         model = records.model
+        live_count = 0
         rows = records.values_list("revision", "id", "deletion", "text_bytes")
-        rows = rows[: self._remaining_row_count]
-        for revision, record_id, deletion_id, text_bytes in rows:
+        for revision, record_id, deletion_id, text_bytes in rows[: self._remaining_row_count]:
             if deletion_id:
                 self.deleted_ids[model.entity_type].append(record_id)
+            else:
+                live_count += 1
             self._count_row(revision, record_id, 0 if deletion_id else text_bytes)
             if self._is_full:
                 break
-        if rows:
-            live_records = records.filter(~self._build_after_cursor_filter(), deleted_at=None)
-            self.records[model.entity_type] = serialize_records(
-                RECORD_SERIALIZERS[model], live_records
-            )
+        self.records[model.entity_type] = serialize_records(
+            RECORD_SERIALIZERS[model], records.filter(deleted_at=None)[:live_count]
+        )
 
     def _add_purged_ids(self, purged_records: QuerySet[PurgedRecord]) -> None:
         for purged_record in purged_records[: self._remaining_row_count]:
@@ -116,13 +113,16 @@ def read_epoch() -> int:
     return int(settings.SYNC_EPOCH) + table_oid
 
 
-@read_snapshot()
 def read_sync_page(profile: Profile, cursor_text: str | None) -> SyncPage:
+    """`profile` must have been read in this request: its revision says whether anything changed."""
     epoch = read_epoch()
     cursor = SyncCursor.decode(cursor_text) if cursor_text else SyncCursor(epoch)
-    page = SyncPage(reload_profile(profile), cursor)
-    if cursor.epoch != epoch or cursor.target_revision > page.profile.revision:
+    if cursor.epoch != epoch or cursor.target_revision > profile.revision:
         raise CursorExpiredError("cursor predates a database restore. Sync without a cursor.")
-    if page.has_next_page:
+    if cursor.synced_revision >= profile.revision:
+        return SyncPage(profile, cursor)
+
+    with read_snapshot():
+        page = SyncPage(reload_profile(profile), cursor)
         page.add_changes()
     return page

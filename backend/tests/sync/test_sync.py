@@ -45,6 +45,13 @@ def test_sync_without_a_change_is_one_empty_page(synced_device):
     assert (omit_empty(page["records"]), omit_empty(page["deletedIds"])) == ({}, {})
 
 
+def test_sync_without_a_change_reads_only_the_token_and_the_epoch(
+    synced_device, django_assert_num_queries
+):
+    with django_assert_num_queries(2):
+        synced_device.sync_page()
+
+
 def test_sync_returns_only_the_changed_record(api_client, synced_device, records):
     role = api_client.update_record("roles", records["roles"], goals="Win the vote")
 
@@ -88,6 +95,16 @@ def test_page_limit_splits_one_revision(api_client, device, monkeypatch, limit_n
 
     assert [len(page["records"]["scenarios"]) for page in pages] == [2, 2, 1]
     assert device.records == export_records_by_id(api_client)
+
+
+def test_deleted_id_counts_towards_the_page_limit(api_client, device, monkeypatch):
+    monkeypatch.setattr("apps.sync.services.PAGE_ROW_COUNT", 2)
+    api_client.delete_record("scenarios", api_client.create_record("scenarios", title="Deleted"))
+    import_five_scenarios(api_client)
+
+    pages = device.sync_all_pages()
+
+    assert [len(page["records"]["scenarios"]) for page in pages] == [1, 2, 2, 0]
 
 
 def test_record_that_changes_after_its_page_is_sent_again(api_client, device, monkeypatch):
