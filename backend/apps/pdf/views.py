@@ -14,6 +14,7 @@ from apps.campaigns.models import Adventure
 from apps.common.serializers import validate_data
 from apps.common.throttles import FileThrottle, RequestThrottle
 from apps.library.models import LibraryItem
+from apps.pdf.limits import limit_concurrent_renders
 from apps.pdf.serializers import PrintQuerySerializer, ScenarioPrintQuerySerializer
 from apps.pdf.services import print_adventure, print_library_item, print_scenario
 from apps.pdf.typesetting.document import PdfDocument
@@ -43,7 +44,8 @@ class ScenarioPdfView(PdfView):
     def get(self, request: Request, id: UUID) -> HttpResponse:
         """Print player sheets, organizer sheets, a cast list or name badges."""
         options = self.get_options(ScenarioPrintQuerySerializer)
-        return build_response(print_scenario(self.get_record(Scenario, id), **options))
+        with limit_concurrent_renders():
+            return build_response(print_scenario(self.get_record(Scenario, id), **options))
 
 
 class AdventurePdfView(PdfView):
@@ -51,7 +53,8 @@ class AdventurePdfView(PdfView):
     def get(self, request: Request, id: UUID) -> HttpResponse:
         """Print an adventure and its linked library items as a booklet."""
         options = self.get_options(PrintQuerySerializer)
-        return build_response(print_adventure(self.get_record(Adventure, id), **options))
+        with limit_concurrent_renders():
+            return build_response(print_adventure(self.get_record(Adventure, id), **options))
 
 
 class LibraryItemPdfView(PdfView):
@@ -59,7 +62,8 @@ class LibraryItemPdfView(PdfView):
     def get(self, request: Request, id: UUID) -> HttpResponse:
         """Print a library item as a handout."""
         options = self.get_options(PrintQuerySerializer)
-        return build_response(print_library_item(self.get_record(LibraryItem, id), **options))
+        with limit_concurrent_renders():
+            return build_response(print_library_item(self.get_record(LibraryItem, id), **options))
 
 
 def build_response(document: PdfDocument) -> HttpResponse:
