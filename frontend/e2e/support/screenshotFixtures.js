@@ -17,6 +17,7 @@ export const test = appTest.extend({
   capture: ({page}, provide, {project}) =>
     provide(async name => {
       await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.evaluate(() => document.fonts.ready);
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`),
       });

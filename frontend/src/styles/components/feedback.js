@@ -41,7 +41,7 @@ export default createThemedStyles(colors => ({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xxl,
     paddingBottom: spacing.lg,
-    ...getSmallPhoneStyle({paddingHorizontal: 0, paddingTop: spacing.sm}),
+    ...getSmallPhoneStyle({paddingTop: spacing.sm}),
   },
   emptyIllustration: {
     width: 160,
