@@ -18,7 +18,7 @@ test('Scenario detail', async ({page, app, t, example, capture}) => {
   await capture('scenario-role-filter');
   await pressButton(page, t('common.done'));
 
-  await page.getByRole('searchbox').fill('orn');
+  await page.getByRole('searchbox').fill('Bram');
   await capture('scenario-role-search');
   await page.getByRole('searchbox').fill('zzz');
   await capture('scenario-no-matches');
