@@ -46,6 +46,9 @@ export const test = baseTest.extend({
       insets: safeAreaInsets,
     });
 
+    // The first listener enables interception asynchronously, which a click can outrun.
+    page.on('filechooser', () => {});
+
     const errors = [];
     page.on('pageerror', error => errors.push(error.stack));
     page.on('console', message => {
