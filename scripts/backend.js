@@ -28,7 +28,7 @@ const runPython = (args, stdio) => {
   );
 };
 
-/** Runs manage.py, and exits when it fails. */
+/** Runs the server's Python with `args`, and exits when it fails. */
 const runPythonOrExit = (...args) => {
   if (!runPython(args, 'inherit')) {
     process.exit(1);

@@ -16,7 +16,7 @@ import {
   buildRole,
 } from './recordBuilders';
 
-// d3-force schedules one frame even for a simulation that is stopped at once.
+// d3-force schedules one frame even for a simulation that is stopped immediately.
 jest.useFakeTimers();
 
 const CANVAS_SIZE = {width: 358, height: 500};

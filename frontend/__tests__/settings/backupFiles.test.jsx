@@ -3,7 +3,7 @@ import {getImportedId} from '../../src/utilities/exportDocument';
 import renderEditor, {campaign} from '../editor/renderEditor';
 import {pressButton} from '../support/userActions';
 
-/** Ends on First launch: the server forgets the profile while text is unsaved. */
+/** Ends on First launch: the server revokes the session while text is unsaved. */
 const loseSessionMidEdit = async () => {
   const app = await renderEditor();
   app.server.revokeSessions();

@@ -46,7 +46,7 @@ export const test = baseTest.extend({
       insets: safeAreaInsets,
     });
 
-    // The first listener enables interception asynchronously, which a click can outrun.
+    // The first listener enables interception asynchronously, which races with a click.
     page.on('filechooser', () => {});
 
     const errors = [];

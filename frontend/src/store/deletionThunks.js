@@ -28,7 +28,7 @@ export const completeDeletion =
   };
 
 /**
- * "Delete all my data". If the process dies, the next sync completes the
+ * "Delete all my data". If the process exits, the next sync completes the
  * deletion. A failure that was reported to the user is not resumed, because
  * they may continue to work.
  */

@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 
 /**
  * Returns a prefix of `items` that grows by `batchSize` per frame, so that a
- * long text shows its start at once and mounts the rest without blocking input.
+ * long text shows its start immediately and mounts the rest without blocking input.
  */
 const useIncrementalList = (items, batchSize) => {
   const [visibleCount, setVisibleCount] = useState(batchSize);

@@ -3,7 +3,7 @@ import moveItem from '../../utilities/moveItem';
 import useRecordActions from '../useRecordActions';
 import useFactions from './useFactions';
 
-/** Shows a new faction order at once, and the stored one after the writes. */
+/** Shows a new faction order optimistically, and the stored one after the writes. */
 const useFactionOrder = scenarioId => {
   const storedFactions = useFactions(scenarioId);
   const {updateRecord} = useRecordActions();
