@@ -33,7 +33,7 @@ def worker(tmp_path_factory):
 def route_tasks(settings, monkeypatch):
     """Send draft tasks to a queue instead of running them eagerly."""
 
-    def route(queue_name, redis_url=settings.REDIS_URL):
+    def configure_queue(queue_name, redis_url=settings.REDIS_URL):
         settings.CELERY_TASK_ALWAYS_EAGER = False
         settings.CELERY_TASK_DEFAULT_QUEUE = queue_name
         settings.CELERY_BROKER_URL = settings.CELERY_RESULT_BACKEND = redis_url
@@ -41,7 +41,7 @@ def route_tasks(settings, monkeypatch):
         app.config_from_object("django.conf:settings", namespace="CELERY")
         monkeypatch.setattr(services, "generate_draft", app.tasks[services.generate_draft.name])
 
-    return route
+    return configure_queue
 
 
 def test_worker_returns_the_draft(api_client, worker, route_tasks):

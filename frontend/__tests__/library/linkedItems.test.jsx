@@ -107,7 +107,7 @@ describe('linked items', () => {
     expect(server.getRecords('libraryItems')).toHaveLength(2);
   });
 
-  it('creates an item that is linked at once', async () => {
+  it('creates an item that is linked immediately', async () => {
     const {user} = await renderAdventure();
     await pressButton('Add a linked item');
     await pressButton('New location');

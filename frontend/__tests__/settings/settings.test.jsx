@@ -43,7 +43,7 @@ describe('a language chosen offline', () => {
     return app;
   };
 
-  it('applies at once', async () => {
+  it('applies immediately', async () => {
     await chooseGermanOffline();
 
     expect(

@@ -22,13 +22,11 @@ export const BACKEND_ENV = {
   DRAFT_GENERATOR_URL: '',
 };
 
-export const API_URL =
-  process.env.E2E_API_URL ?? `http://localhost:${API_PORT}`;
-export const PREVIEW_URL =
-  process.env.E2E_PREVIEW_URL ?? `http://localhost:${PREVIEW_PORT}`;
+export const API_URL = `http://localhost:${API_PORT}`;
+export const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 export const FAKE_API_URL = `http://localhost:${FAKE_API_PORT}`;
 
-const WEB_SERVERS = [
+export const webServer = [
   {
     name: 'Django',
     command: [
@@ -65,6 +63,3 @@ const WEB_SERVERS = [
     timeout: 600_000,
   },
 ];
-
-/** With E2E_PREVIEW_URL and E2E_API_URL, the tests use servers that are already running. */
-export const webServer = process.env.E2E_PREVIEW_URL ? [] : WEB_SERVERS;
