@@ -89,9 +89,9 @@ Plotlantern is running. Ctrl-C stops it.
 const startProcesses = async () => {
   await Promise.all(PORTS.map(checkPortIsFree));
   const serverCommands = isFake ? [FAKE] : prepareBackendCommands();
+  // The processes are independent, so that the app can be tried with the server stopped.
   const {result} = concurrently([...serverCommands, METRO, PREVIEW], {
     cwd: FRONTEND_DIRECTORY,
-    killOthersOn: ['failure', 'success'],
     prefixColors: ['auto'],
   });
   // concurrently has already reported which command failed.
