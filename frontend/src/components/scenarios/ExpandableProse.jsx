@@ -19,7 +19,7 @@ const ExpandableProse = ({text, previewLength = 420, variant}) => {
       ? truncate(text, {
           length: previewLength,
           separator: /\s+/,
-          omission: ' …',
+          omission: '…',
         })
       : text;
   return (

@@ -3,7 +3,8 @@ import {sizes, spacing} from '../tokens/spacing';
 // Styles for safe-area insets, which are known only at run time.
 
 export const getTopInsetStyle = (insets, extraPadding = 0) => ({
-  paddingTop: insets.top + extraPadding,
+  // The top inset is 0 where the status bar is hidden, as on an iPhone in landscape.
+  paddingTop: Math.max(insets.top, spacing.sm) + extraPadding,
 });
 
 export const getBottomInsetStyle = (insets, extraPadding = 0) => ({
