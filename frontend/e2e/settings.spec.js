@@ -78,9 +78,13 @@ test('an offline export loads completely into a new profile', async ({
   app,
   page,
 }) => {
+  // The banner moves the rows, so a click during its change can miss.
+  const offlineBanner = page.getByText('Offline — read only').last();
   await app.goOffline();
+  await expect(offlineBanner).toBeVisible();
   const exportText = await downloadExport(page);
   await app.goOnline();
+  await expect(offlineBanner).toBeHidden();
   await deleteAllData(page);
   await pressButton(page, 'Start');
 
