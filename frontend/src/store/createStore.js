@@ -22,7 +22,7 @@ const createStore = ({deviceServices, apiBaseUrl}) => {
       getDefaultMiddleware({
         thunk: {extraArgument: {deviceServices, requestQueue}},
         // These development checks would traverse every record on each action.
-        immutableCheck: {ignoredPaths: ['records']},
+        immutableCheck: {ignoredPaths: ['records'], warnAfter: 500},
         serializableCheck: {ignoredPaths: ['records'], ignoreActions: true},
       }),
   });
