@@ -1,6 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import getRecordTitle from '../utilities/getRecordTitle';
+import useDeleteAndGoBack from './useDeleteAndGoBack';
 import useDialogs from './useDialogs';
 import useIsOffline from './useIsOffline';
 import useRecordActions from './useRecordActions';
@@ -12,10 +12,10 @@ const useDeleteAction = (
   {message, shouldGoBack = true} = {},
 ) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const isOffline = useIsOffline();
   const {requestConfirmation} = useDialogs();
   const {deleteRecord} = useRecordActions();
+  const deleteAndGoBack = useDeleteAndGoBack();
 
   const confirmAndDelete = async () => {
     const isConfirmed = await requestConfirmation({
@@ -26,10 +26,8 @@ const useDeleteAction = (
     if (!isConfirmed) {
       return;
     }
-    const {isSuccess} = await deleteRecord(entityType, record.id);
-    if (isSuccess && shouldGoBack && navigation.isFocused()) {
-      navigation.goBack();
-    }
+    const runDeletion = shouldGoBack ? deleteAndGoBack : deleteRecord;
+    await runDeletion(entityType, record.id);
   };
 
   return {

@@ -12,8 +12,8 @@ import useRecordMap from '../useRecordMap';
 /**
  * The adventures of `campaign` in order, and the writes that change that list.
  *
- * Each write is a function from one `adventureOrder` to the next. It shows at
- * once while it is pending, and the queue applies it to the newest stored order.
+ * Each write is a function from one `adventureOrder` to the next. It is shown
+ * while it is pending, and the queue applies it to the newest stored order.
  * A failed write leaves the pending list, which rolls it back.
  */
 const useCampaignAdventures = campaign => {

@@ -1,24 +1,18 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import useDeleteAction from '../useDeleteAction';
+import useDeleteAndGoBack from '../useDeleteAndGoBack';
 import useDialogs from '../useDialogs';
-import useRecordActions from '../useRecordActions';
 
 /** Returns the Delete menu action, which asks what happens to the adventures. */
 const useDeleteCampaignAction = campaign => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const {showActionSheet} = useDialogs();
-  const {deleteRecord} = useRecordActions();
+  const deleteAndGoBack = useDeleteAndGoBack();
   const deleteAction = useDeleteAction('campaigns', campaign);
   const count = campaign.adventureOrder.length;
 
-  const deleteCampaign = async params => {
-    const {isSuccess} = await deleteRecord('campaigns', campaign.id, params);
-    if (isSuccess && navigation.isFocused()) {
-      navigation.goBack();
-    }
-  };
+  const deleteCampaign = params =>
+    deleteAndGoBack('campaigns', campaign.id, params);
 
   const showDeleteOptions = () =>
     showActionSheet({
